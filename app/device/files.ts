@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { Files } from './files.types';
+import { newId } from './ids';
+
+// Looked up each time, since iOS moves the app's container on an update.
+const fileAt = (path: string) => new File(Paths.document, path);
+const folderAt = (path: string) => new Directory(Paths.document, path);
+
+async function moveIn(sourceUri: string, path: string): Promise<void> {
+  const target = fileAt(path);
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await new File(sourceUri).move(target, { overwrite: true });
+}
+
+async function placeWhole(path: string, fill: (scratch: File) => Promise<void> | void): Promise<void> {
+  const scratch = new File(Paths.cache, newId());
+  try {
+    await fill(scratch);
+    await moveIn(scratch.uri, path);
+  } finally {
+    if (scratch.exists) scratch.delete();
+  }
+}
+
+export const files: Files = {
+  readBytes: (path) => fileAt(path).bytes(),
+  readText: (path) => fileAt(path).text(),
+  readBase64: (path) => fileAt(path).base64(),
+  write: (path, content) => placeWhole(path, (scratch) => scratch.write(content)),
+  copyIn: (sourceUri, path) => placeWhole(path, (scratch) => new File(sourceUri).copy(scratch)),
+  moveIn,
+  async sizeOf(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map((entry) => entry.name) : [];
+  },
+  async remove(path) {
+    [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+  },
+  openUri: async (path) => ({ uri: fileAt(path).uri, release() {} }),
+};
