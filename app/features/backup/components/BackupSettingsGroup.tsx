@@ -1,0 +1,3 @@
+export function BackupSettingsGroup() {
+  return null;
+}

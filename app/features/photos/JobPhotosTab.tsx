@@ -1,0 +1,3 @@
+export function JobPhotosTab() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeClockScreen() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const firstRun = { companyName: 'Company name', start: 'Get started' };

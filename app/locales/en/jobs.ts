@@ -1,0 +1,1 @@
+export const jobs = { archived: 'Archived', edit: 'Edit job' };

@@ -1,0 +1,3 @@
+import type { camera as english } from '../en/camera';
+
+export const camera: typeof english = {};

@@ -1,0 +1,3 @@
+import type { dailyLog as english } from '../en/dailyLog';
+
+export const dailyLog: typeof english = {};

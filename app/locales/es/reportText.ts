@@ -1,0 +1,3 @@
+import type { reportText as english } from '../en/reportText';
+
+export const reportText: typeof english = {};

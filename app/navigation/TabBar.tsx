@@ -1,0 +1,61 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { withScreenBoundary } from '@/components/ScreenBoundary';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import type { IconName } from '@/types/controls';
+import type { JobTabRoutes, MainTabRoutes } from '@/types/routes/core';
+
+type TabName = keyof MainTabRoutes | keyof JobTabRoutes;
+
+const ICONS: Record<TabName, IconName> = {
+  Jobs: 'briefcase-outline',
+  TimeClock: 'time-outline',
+  Camera: 'camera-outline',
+  Reports: 'document-text-outline',
+  Settings: 'settings-outline',
+  JobPhotos: 'images-outline',
+  JobTime: 'time-outline',
+  JobReports: 'document-text-outline',
+  JobLog: 'journal-outline',
+};
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-hairline bg-card"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const label = t(`common.tabs.${name}`);
+        const color = index === state.index ? 'accent' : 'muted';
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={index === state.index}
+            label={label}
+            onPress={() => navigation.navigate(name)}
+            className="min-w-[16%] shrink grow items-center gap-0.5 py-2"
+          >
+            <Icon name={ICONS[name]} color={color} />
+            <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+export const tabNavigatorProps = {
+  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screenLayout: withScreenBoundary,
+};

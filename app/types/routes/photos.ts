@@ -1,0 +1,4 @@
+export type PhotoRoutes = {
+  PhotoDetail: { photoId: string };
+  Sifter: undefined;
+};

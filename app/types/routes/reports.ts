@@ -1,0 +1,3 @@
+export type ReportRoutes = {
+  NoteEdit: { jobId: string; noteId?: string };
+};
