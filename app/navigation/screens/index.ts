@@ -5,6 +5,7 @@ import { coreScreens } from './core';
 import { payrollScreens } from './payroll';
 import { photoScreens } from './photos';
 import { reportScreens } from './reports';
+import { toolScreens } from './tools';
 
 export const ownerScreens = Object.entries({
   ...coreScreens,
@@ -12,4 +13,5 @@ export const ownerScreens = Object.entries({
   ...payrollScreens,
   ...reportScreens,
   ...backupScreens,
+  ...toolScreens,
 }) as [keyof OwnerRoutes, ComponentType<object>][];

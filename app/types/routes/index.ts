@@ -6,9 +6,10 @@ import type { CoreRoutes, MainTabRoutes } from './core';
 import type { PayrollRoutes } from './payroll';
 import type { PhotoRoutes } from './photos';
 import type { ReportRoutes } from './reports';
+import type { ToolRoutes } from './tools';
 
 /** Every screen that Crew mode leaves out. Parameters are strings, as they stand in a browser's address too. */
-export type OwnerRoutes = CoreRoutes & PhotoRoutes & PayrollRoutes & ReportRoutes & BackupRoutes;
+export type OwnerRoutes = CoreRoutes & PhotoRoutes & PayrollRoutes & ReportRoutes & BackupRoutes & ToolRoutes;
 
 export type RootRoutes = OwnerRoutes & {
   FirstRun: undefined;

@@ -3,4 +3,5 @@ export type PayrollRoutes = {
   Timesheet: { entryId?: string } | undefined;
   EntryEdit: { entryId: string };
   PayRules: undefined;
+  RateEdit: { crewId: string };
 };

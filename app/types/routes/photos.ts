@@ -1,4 +1,3 @@
 export type PhotoRoutes = {
   PhotoDetail: { photoId: string };
-  Sifter: undefined;
 };

@@ -1,0 +1,4 @@
+export type ToolRoutes = {
+  Markup: { photoId: string };
+  Sifter: undefined;
+};
