@@ -1,10 +1,18 @@
 export const MARKUP_TOOLS = ['pen', 'arrow', 'rectangle', 'text'] as const;
 export const MARKUP_COLORS = ['red', 'yellow', 'blue'] as const;
 
+export type MarkupTool = (typeof MARKUP_TOOLS)[number];
+export type MarkupColor = (typeof MARKUP_COLORS)[number];
+
+export interface MarkupPoint {
+  x: number;
+  y: number;
+}
+
 export interface MarkupShape {
-  type: (typeof MARKUP_TOOLS)[number];
-  /** Fractions of the upright picture's width and height. */
-  points: { x: number; y: number }[];
-  colour: (typeof MARKUP_COLORS)[number];
+  type: MarkupTool;
+  /** Fractions of the upright picture's width and height. An arrow points at its last; text is centered on its one. */
+  points: MarkupPoint[];
+  colour: MarkupColor;
   text?: string;
 }
