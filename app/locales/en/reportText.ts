@@ -1,1 +1,1 @@
-export const reportText = {};
+export const reportText = { page: 'Page {{page}} of {{pageCount}}' };

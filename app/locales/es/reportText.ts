@@ -1,3 +1,3 @@
 import type { reportText as english } from '../en/reportText';
 
-export const reportText: typeof english = {};
+export const reportText: typeof english = { page: 'Página {{page}} de {{pageCount}}' };
