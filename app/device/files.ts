@@ -40,5 +40,6 @@ export const files: Files = {
   async remove(path) {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
+  openSource: async (sourceUri) => new File(sourceUri),
   openUri: async (path) => ({ uri: fileAt(path).uri, release() {} }),
 };

@@ -24,9 +24,11 @@ async function write(path: string, content: FileSystemWriteChunkType): Promise<v
   await stream.close();
 }
 
+// Sources are blob: and data: URIs, so this never reaches the network.
+const openSource = async (sourceUri: string) => (await fetch(sourceUri)).blob();
+
 async function copyIn(sourceUri: string, path: string): Promise<void> {
-  // Sources are blob: and data: URIs, so this never reaches the network.
-  await write(path, await (await fetch(sourceUri)).blob());
+  await write(path, await openSource(sourceUri));
 }
 
 async function unlessMissing<Value>(work: () => Promise<Value>): Promise<Value | null> {
@@ -67,6 +69,7 @@ export const files: Files = {
       await folder.removeEntry(name, { recursive: true });
     });
   },
+  openSource,
   async openUri(path) {
     const uri = URL.createObjectURL(await read(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };

@@ -37,3 +37,10 @@ export interface Photo {
   sizeBytes: number | null;
   createdAt: number;
 }
+
+/** Enough to find a photo's original and its copies. */
+export type PhotoFile = Pick<Photo, 'id' | 'filePath'>;
+
+export type PhotoMeasures = {
+  [Name in 'width' | 'height' | 'sha256' | 'sizeBytes']: NonNullable<Photo[Name]>;
+};

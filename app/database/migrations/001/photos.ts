@@ -27,7 +27,12 @@ CREATE TABLE photo (
   createdAt INTEGER NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
-CREATE INDEX photoByJob ON photo (jobId, takenOn, takenAt);
+CREATE INDEX photoByJob ON photo (jobId, state, takenOn, takenAt);
+CREATE INDEX photoByCategory ON photo (jobId, state, category, takenOn, takenAt);
+CREATE INDEX favoritePhoto ON photo (jobId, state, favorite, takenOn, takenAt) WHERE favorite = 1;
+CREATE INDEX photoByArea ON photo (jobId, area) WHERE area IS NOT NULL;
+CREATE INDEX photoByAsset ON photo (sourceAssetId, takenAt) WHERE sourceAssetId IS NOT NULL;
+CREATE INDEX unmeasuredPhoto ON photo (state) WHERE sha256 IS NULL;
 CREATE INDEX photoByDay ON photo (takenOn, jobId);
 
 CREATE TRIGGER photoAdded AFTER INSERT ON photo WHEN new.state = 'ready' BEGIN
@@ -41,5 +46,11 @@ CREATE TRIGGER photoRefiled AFTER UPDATE OF jobId, state ON photo BEGIN
 END;
 CREATE TRIGGER photoRemoved AFTER DELETE ON photo WHEN old.state = 'ready' BEGIN
   UPDATE job SET photoCount = photoCount - 1 WHERE id = old.jobId;
+END;
+
+-- A deleted photo is listed here until its files are gone too, so a kill in between strands none.
+CREATE TABLE deletedPhoto (id TEXT NOT NULL PRIMARY KEY, filePath TEXT NOT NULL);
+CREATE TRIGGER photoDeleted AFTER DELETE ON photo BEGIN
+  INSERT OR IGNORE INTO deletedPhoto VALUES (old.id, old.filePath);
 END;
 `;

@@ -1,0 +1,22 @@
+import { database } from '@/database/connection';
+import { deletePhotoRows } from '@/database/photos';
+import { forgetDeletedPhotos, listDeletedPhotos } from '@/database/photoUpkeep';
+import { removePhotoFiles } from './photoCopies';
+
+export async function clearDeletedPhotos(): Promise<void> {
+  const db = database();
+  const deleted = await listDeletedPhotos(db);
+  if (deleted.length === 0) return;
+  await removePhotoFiles(deleted);
+  await forgetDeletedPhotos(
+    db,
+    deleted.map(({ id }) => id),
+  );
+}
+
+/** The rows go first, so that none is ever left without its file. */
+export async function deletePhotos(ids: readonly string[]): Promise<void> {
+  await deletePhotoRows(database(), ids);
+  // For the user the photos are gone. Upkeep comes back for any file that would not go now.
+  await clearDeletedPhotos().catch(() => {});
+}
