@@ -1,1 +1,26 @@
-export const subscription = {};
+export const subscription = {
+  title: 'Subscription',
+  paywallTitle: 'Get Pro',
+  free: 'Free',
+  pro: 'Pro',
+  onePrice: 'One price, with no per-person fees',
+  benefits: {
+    reports: 'Export reports as PDF, HTML or CSV',
+    payroll: 'Export payroll for your provider',
+    sifter: 'Find work photos in your camera roll',
+  },
+  plans: 'Plans',
+  annual: { name: 'Annual', price: '{{price}} a year', until: 'Pro, annual, through {{date}}' },
+  monthly: { name: 'Monthly', price: '{{price}} a month', until: 'Pro, monthly, through {{date}}' },
+  trial: '{{days}} days free, then {{price}}',
+  startTrial: 'Start free trial',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  nothingCharged:
+    'Nothing is charged. This version is not connected to an app store, so a plan just turns Pro on for this phone.',
+  alwaysFree: 'Photos, the time clock, timesheets, report previews and backups are always free.',
+  unlocked: 'Pro is on',
+  declined: "The purchase didn't go through",
+  nothingToRestore: 'No subscription was found',
+  unchanged: 'You were not charged, and your plan is the same as before.',
+};
