@@ -17,3 +17,6 @@ export interface Job {
   photoCount: number;
   lastActivityAt: number;
 }
+
+/** As much of a job as choosing one takes. */
+export type JobSite = Pick<Job, 'id' | 'name' | 'lat' | 'lng' | 'radiusM'>;
