@@ -44,3 +44,45 @@ export async function updateJob(
     .where('id', '=', id)
     .execute();
 }
+
+/** Active jobs and then archived ones, latest activity first. A null limit gives them all. */
+export function listJobsByActivity(db: Db, limit: number | null): Promise<Job[]> {
+  return db
+    .selectFrom('job')
+    .selectAll()
+    .orderBy('status')
+    .orderBy('lastActivityAt', 'desc')
+    .limit(limit ?? -1)
+    .execute();
+}
+
+export function countJobRecords(db: Db, jobId: string) {
+  const count = (table: 'photo' | 'timeEntry' | 'dailyNote' | 'punchItem' | 'changeOrder' | 'report') =>
+    db
+      .selectFrom(table)
+      .select(db.fn.countAll<number>().as('count'))
+      .where('jobId', '=', jobId)
+      .$asScalar()
+      .$notNull();
+  return db
+    .selectNoFrom([
+      count('photo').as('photos'),
+      count('timeEntry').as('entries'),
+      count('dailyNote').as('notes'),
+      count('punchItem').as('punchItems'),
+      count('changeOrder').as('changeOrders'),
+      count('report').as('reports'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Deletes the job with all that is filed under it, and gives the reports whose files can now go. */
+export async function deleteJobRecords(db: Db, jobId: string) {
+  const reports = await db
+    .deleteFrom('report')
+    .where('jobId', '=', jobId)
+    .returning(['id', 'filePath'])
+    .execute();
+  await db.deleteFrom('job').where('id', '=', jobId).execute();
+  return reports;
+}

@@ -1,1 +1,83 @@
-export const clock = {};
+export const clock = {
+  timesheet: 'Timesheet',
+  change: 'Change',
+  changeJob: '{{job}}. Change job',
+  inside: 'Inside the fence',
+  outside: 'Outside the fence',
+  fromPin: '{{distance}} from the pin (±{{accuracy}} m)',
+  off: 'Off the clock',
+  working: 'Working',
+  onBreak: 'On break',
+  inSince: '{{job}}, since {{time}}',
+  breakSince: '{{job}}, on break since {{time}}',
+  forgotten: 'On the clock for over {{hours}} hours. Was a clock-out missed?',
+  setClockOut: 'Set the clock-out time',
+  personAtJob: '{{name}}, at {{job}}',
+  twoNames: '{{first}} and {{second}}',
+  nameAndOthers: '{{first}} and {{count}} others',
+  group: {
+    everyone: 'Everyone ({{size}})',
+    hereNow: 'On this job ({{size}})',
+    lastCrew: 'Last crew here ({{size}})',
+  },
+  action: {
+    clockIn: 'Clock in',
+    switchJob: 'Switch job',
+    startBreak: 'Start break',
+    endBreak: 'End break',
+    clockOut: 'Clock out',
+  },
+  did: {
+    clockIn_one: '{{names}} clocked in',
+    clockIn_other: '{{names}} clocked in',
+    switchJob_one: '{{names}} switched jobs',
+    switchJob_other: '{{names}} switched jobs',
+    startBreak_one: '{{names}} is on break',
+    startBreak_other: '{{names}} are on break',
+    endBreak_one: '{{names}} is back from break',
+    endBreak_other: '{{names}} are back from break',
+    clockOut_one: '{{names}} clocked out',
+    clockOut_other: '{{names}} clocked out',
+  },
+  undone: 'Undone for {{names}}',
+  tooLate: {
+    title: "It's too late to undo",
+    message: 'This punch can be corrected in the Timesheet, with a reason.',
+  },
+  refused: {
+    outside: {
+      title: "You're {{distanceM}} m from the job site.",
+      message: "Clocking in works only inside the job's fence.",
+    },
+    mocked: {
+      title: "This location isn't real",
+      message: "Another app is setting this phone's location. Turn it off to clock in.",
+    },
+    noJob: { title: 'There is no active job', message: 'The crew clocks in at a job, inside its fence.' },
+  },
+  held: {
+    onAnotherJob: {
+      title: 'Already clocked in at another job',
+      message: 'Nobody can be on two jobs at once. Switching clocks them out there and in here.',
+    },
+    clockBehind: {
+      title: "This phone's clock is behind",
+      message:
+        "These people already have a later punch, so this one was not made. Check the phone's date and time, or correct that punch in the Timesheet.",
+    },
+    openTooLong: {
+      title: 'This shift is too long',
+      message: 'An entry can last {{days}} days at most. Set the real clock-out time in the Timesheet.',
+    },
+  },
+  crewMode: {
+    title: 'Crew mode',
+    summary: 'Hand the phone over with pay and records hidden',
+    about: 'Only Time Clock and Camera will open, with no rates, edits or deletes.',
+    withLock: "Leaving takes this phone's own unlock.",
+    withoutLock: 'This device has no screen lock that the app can use, so anyone can leave Crew mode.',
+    start: 'Start Crew mode',
+    leave: 'Leave Crew mode',
+    tapYourName: 'Tap your name',
+  },
+};

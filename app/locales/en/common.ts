@@ -12,6 +12,7 @@ export const common = {
   notNow: 'Not now',
   ok: 'OK',
   openSettings: 'Open settings',
+  optional: 'Optional',
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',

@@ -15,6 +15,7 @@ export const common: typeof english = {
   notNow: 'Ahora no',
   ok: 'Aceptar',
   openSettings: 'Abrir ajustes',
+  optional: 'Opcional',
   save: 'Guardar',
   tryAgain: 'Intentar de nuevo',
   undo: 'Deshacer',

@@ -1,3 +1,31 @@
 import type { crew as english } from '../en/crew';
 
-export const crew: typeof english = {};
+export const crew: typeof english = {
+  title: 'Cuadrilla',
+  add: 'Agregar persona',
+  addFirst: 'Agregar a la primera persona',
+  new: 'Nueva persona',
+  edit: 'Editar persona',
+  search: 'Buscar en la cuadrilla',
+  noMatch: 'Nadie coincide con la búsqueda.',
+  empty: 'Aún no hay cuadrilla',
+  emptyHint: 'Agrega a todos los que marcan entrada, también a ti. Nadie necesita una cuenta.',
+  name: 'Nombre',
+  nameHint: 'Aparece en la nómina y en los informes para el contratista general.',
+  rate: 'Tarifa por hora',
+  rateHint: 'Solo para estimar el pago. Nunca aparece en un informe.',
+  noRate: 'Sin tarifa',
+  active: { label: 'En activo', hint: 'Aparece en el reloj. Sus horas anteriores se conservan siempre.' },
+  onPayroll: {
+    label: 'En nómina',
+    hint: 'Apágalo para dejar a un dueño o subcontratista fuera del archivo de tu proveedor.',
+  },
+  inactive: 'De baja',
+  notOnPayroll: 'Fuera de nómina',
+  saveAndAdd: 'Guardar y agregar otra',
+  added: 'Se agregó a {{name}}',
+  onTheClock: { title: '{{name}} está en turno', message: 'Marca su salida antes de darle de baja.' },
+  remove: 'Eliminar persona',
+  removeTitle: '¿Eliminar a {{name}}?',
+  removeMessage: 'Nunca ha marcado entrada, así que no se pierden horas.',
+};

@@ -14,7 +14,6 @@ export const jobs: typeof english = {
   addFirst: 'Agregar tu primera obra',
   active: 'Activa',
   archived: 'Archivada',
-  archivedJobs: 'Obras archivadas',
   here: 'Estás aquí',
   lastActivity: 'Última actividad: {{when}}',
   sifter: 'Buscar fotos',
@@ -22,7 +21,6 @@ export const jobs: typeof english = {
     name: 'Nombre de la obra',
     client: 'Nombre del cliente',
     address: 'Dirección',
-    optional: 'Opcional',
     inReports: 'El nombre de la obra, el cliente y la dirección aparecen en los informes.',
     referenceLines: 'Referencias',
     referenceHint:
@@ -37,7 +35,6 @@ export const jobs: typeof english = {
       'De {{min}} a {{max, count}}. Dentro de él, las fotos se guardan aquí y la cuadrilla marca entrada.',
     status: 'Estado',
     statusHint: 'Una obra archivada conserva todos sus registros y su perímetro queda apagado.',
-    saved: 'Obra guardada',
   },
   map: {
     label: 'El marcador y su perímetro de {{radius}} m',
@@ -59,6 +56,7 @@ export const jobs: typeof english = {
     message: 'Esto se perdería para siempre. Al archivar se conserva todo y se apaga el perímetro.',
     messageWhenEmpty: 'No hay nada registrado en esta obra.',
     archive: 'Mejor archivar',
+    keepArchived: 'Dejarla archivada',
     confirm: 'Eliminar para siempre',
     entries_one: '{{count}} registro de horas',
     entries_other: '{{count, count}} registros de horas',

@@ -1,3 +1,53 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  company: {
+    title: 'Empresa',
+    row: 'Nombre y logotipo',
+    name: 'Nombre de la empresa',
+    nameHint: 'Aparece en cada informe y tarjeta de horas.',
+    contact: 'Datos de contacto',
+    contactHint: 'Tu teléfono, correo o dirección, como deben verse en los informes.',
+    license: 'Licencia',
+    licenseHint: 'Por ejemplo, "Licencia 80012345". Aparece en los informes.',
+  },
+  logo: {
+    label: 'Logotipo (opcional)',
+    hint: 'Aparece al inicio de tus informes.',
+    current: 'Tu logotipo',
+    add: 'Agregar logotipo',
+    change: 'Cambiar logotipo',
+    remove: 'Quitar logotipo',
+    refused: 'No se puede usar esa imagen',
+    unreadable: 'No se pudo abrir. Prueba con un JPEG o PNG.',
+    tooLarge: 'Una imagen puede tener hasta {{pictureMegabytes}} MB y {{pictureMegapixels}} megapíxeles.',
+  },
+  timeZone: {
+    label: 'Zona horaria',
+    about:
+      'Define cuándo empiezan tus días y semanas. Las horas ya registradas no cambian. La zona del teléfono siempre aparece en la lista.',
+    names: {
+      eastern: 'Este',
+      central: 'Centro',
+      mountain: 'Montaña',
+      arizona: 'Arizona',
+      pacific: 'Pacífico',
+      alaska: 'Alaska',
+      hawaii: 'Hawái',
+      puertoRico: 'Puerto Rico',
+      britishColumbia: 'Columbia Británica',
+      alberta: 'Alberta',
+      saskatchewan: 'Saskatchewan',
+      atlantic: 'Atlántico',
+      newfoundland: 'Terranova',
+    },
+  },
+  thisPhone: 'Este teléfono',
+  theme: { label: 'Tema', system: 'Igual que el teléfono', light: 'Claro', dark: 'Oscuro' },
+  language: { label: 'Idioma', system: 'Igual que el teléfono', en: 'English', es: 'Español' },
+  about: 'Acerca de',
+  privacy: 'Sin cuenta ni servidor',
+  privacyDetail: 'Tus registros se quedan en este teléfono y en tu propio respaldo.',
+  disclaimer: 'Aviso',
+  version: 'Versión {{version}}',
+};

@@ -24,5 +24,5 @@ CREATE TABLE job (
   photoCount INTEGER NOT NULL,
   lastActivityAt INTEGER NOT NULL
 );
-CREATE INDEX jobByActivity ON job (status, lastActivityAt);
+CREATE INDEX jobByActivity ON job (status, lastActivityAt DESC);
 `;
