@@ -64,3 +64,9 @@ export const requiredNote = () => required(readNote);
 export const optionalNote = () => typedInput(readNote);
 export const requiredNumber = (range: NumberRange) => required(numberReader(range));
 export const optionalNumber = (range: NumberRange) => optional(numberReader(range));
+
+/** Typed in dollars. */
+export const optionalCents = (dollars: NumberRange) =>
+  optional((typed, reject) => Math.round(numberReader(dollars)(typed, reject) * 100));
+
+export const hourlyRateInCents = () => optionalCents({ min: 0, max: 10_000 });

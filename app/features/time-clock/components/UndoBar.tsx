@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { namesText } from '../punchWords';
+import type { Punched } from '../services/punch';
+
+interface UndoBarProps {
+  punched: Punched;
+  onUndo(): void;
+}
+
+export function UndoBar({ punched: { kind, names }, onUndo }: UndoBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="status" aria-live="polite" className="flex-row items-center rounded-xl bg-accent-soft pl-3">
+      <Text variant="label" className="flex-1 py-2">
+        {t(`clock.did.${kind}`, { names: namesText(names), count: names.length })}
+      </Text>
+      <Button variant="plain" icon="arrow-undo-outline" label={t('common.undo')} onPress={onUndo} />
+    </View>
+  );
+}
