@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { withScreenBoundary } from '@/components/ScreenBoundary';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { whenFreeToLeave } from '@/store/screenHold';
 import type { IconName } from '@/types/controls';
 import type { JobTabRoutes, MainTabRoutes } from '@/types/routes/core';
 
@@ -40,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={index === state.index}
             label={label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => whenFreeToLeave(() => navigation.navigate(name))}
             className="min-w-[16%] shrink grow items-center gap-0.5 py-2"
           >
             <Icon name={ICONS[name]} color={color} />

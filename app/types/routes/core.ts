@@ -23,6 +23,5 @@ export type CoreRoutes = {
   CrewEdit: { crewId: string } | undefined;
   DailyLog: undefined;
   CompanyEdit: undefined;
-  TimeZone: undefined;
   Paywall: undefined;
 };
