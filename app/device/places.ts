@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { androidFolder } from './folders/androidFolder';
+import { isOnThePhone } from './folders/androidListing';
+import { iCloudFolder } from './folders/iCloudFolder';
+import { sandboxFolder } from './folders/sandboxFolder';
+import type { Place, Places } from './places.types';
+
+const CHOSEN_FOLDER = 'backupFolder';
+const isAndroid = Platform.OS === 'android';
+
+function placeAt(directory: Directory): Place {
+  if (!isAndroid) return { kind: 'phone', name: directory.name, folder: sandboxFolder(directory) };
+  const folder = androidFolder(directory);
+  // The phone's own folders are called "primary:Backups". A cloud drive's have only an id.
+  return isOnThePhone(directory)
+    ? { kind: 'phone', name: directory.name.replace(/^.*:/, ''), folder }
+    : { kind: 'cloud', name: '', folder };
+}
+
+export const places: Places = {
+  userChoosesBackupPlace: isAndroid,
+  async forBackups() {
+    if (!isAndroid) return { kind: 'iCloud', name: '', folder: iCloudFolder() };
+    const uri = await AsyncStorage.getItem(CHOSEN_FOLDER);
+    return uri ? placeAt(new Directory(uri)) : null;
+  },
+  async pick() {
+    try {
+      const directory = await Directory.pickDirectoryAsync();
+      return {
+        ...placeAt(directory),
+        keepForBackups: () => AsyncStorage.setItem(CHOSEN_FOLDER, directory.uri),
+      };
+    } catch (error) {
+      if (/cancelled/i.test(String(error))) return null;
+      throw error;
+    }
+  },
+};
