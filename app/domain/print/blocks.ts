@@ -9,28 +9,46 @@ export function heading(text: string): Block {
 }
 
 const PARAGRAPHS = {
-  text: { font: FONTS.body, width: PAGE.width, gap: 8 },
+  text: { font: FONTS.body, width: PAGE.width, gap: 6 },
   note: { font: FONTS.small, width: PAGE.width, gap: 8 },
   item: { font: FONTS.body, width: PAGE.width - 20, gap: 4 },
 };
 const FEWEST_LINES_LEFT_ALONE = 3;
 
-/** A `note` is small and gray, and an `item` has a bullet. Line breaks are kept. */
-export function paragraph(text: string, look: keyof typeof PARAGRAPHS = 'text'): Block {
+function runningText(text: string, look: keyof typeof PARAGRAPHS, mark = '', boldLead = ''): Block {
   const { font, width, gap } = PARAGRAPHS[look];
-  const blockOf = (lines: string[], classes: string): Block => ({
-    html: html`<p class="${classes}">${withLineBreaks(lines.join(''))}</p>`,
-    height: lines.length * font.lineHeight + gap,
-    split(room) {
-      const count = Math.min(
-        Math.floor((room - gap) / font.lineHeight),
-        lines.length - FEWEST_LINES_LEFT_ALONE,
-      );
-      if (count < FEWEST_LINES_LEFT_ALONE) return null;
-      return [blockOf(lines.slice(0, count), classes), blockOf(lines.slice(count), `${look} continued`)];
-    },
-  });
-  return blockOf(linesOf(text, width, font), look);
+
+  function blockOf(lines: string[], isStart: boolean): Block {
+    const whole = lines.join('');
+    const lead = whole.slice(0, isStart ? boldLead.length : 0);
+    const content = [lead && html`<b>${lead}</b>`, withLineBreaks(whole.slice(lead.length))];
+    return {
+      html: html`<p class="${look} ${isStart && mark}">${content}</p>`,
+      height: lines.length * font.lineHeight + gap,
+      split(room) {
+        const count = Math.min(Math.floor((room - gap) / font.lineHeight), lines.length - FEWEST_LINES_LEFT_ALONE);
+        if (count < FEWEST_LINES_LEFT_ALONE) return null;
+        return [blockOf(lines.slice(0, count), isStart), blockOf(lines.slice(count), false)];
+      },
+    };
+  }
+  return blockOf(linesOf(boldLead + text, width, font, boldLead.length), true);
+}
+
+/** A `note` is small and gray. Line breaks are kept, and a long text runs on to the next page. */
+export function paragraph(text: string, look: keyof typeof PARAGRAPHS = 'text'): Block {
+  return runningText(text, look, look === 'item' ? 'bullet' : '');
+}
+
+export interface ListItem {
+  mark: 'bullet' | 'open' | 'done';
+  /** Set in bold before the text. */
+  label: string | null;
+  text: string;
+}
+
+export function listItem({ mark, label, text }: ListItem): Block {
+  return runningText(text, 'item', mark, label ? `${label}: ` : '');
 }
 
 export interface Stat {

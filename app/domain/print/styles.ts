@@ -38,9 +38,13 @@ body { ${cssFont(FONTS.body)}; color: ${INKS.text}; overflow-wrap: anywhere }
 h1 { ${cssFont(FONTS.title)}; color: ${INKS.accent} }
 h2 { padding: 10px 0 6px }
 .running { padding-bottom: 6px; margin-bottom: 12px; border-bottom: 2px solid ${INKS.accent}; white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
-.text, .note { padding-bottom: 8px }
-.item { display: list-item; margin-left: 20px; padding-bottom: 4px }
-.item.continued { list-style: none }
+.text { padding-bottom: 6px }
+.note { padding-bottom: 8px }
+.item { position: relative; padding: 0 0 4px 20px }
+.item::before { position: absolute; box-sizing: border-box }
+.bullet::before { content: ''; top: 7px; left: 4px; width: 5px; height: 5px; border-radius: 3px; background: ${INKS.accent} }
+.open::before { content: ''; top: 4px; left: 0; width: 12px; height: 12px; border: 1px solid ${INKS.muted}; border-radius: 2px }
+.done::before { content: ''; top: 2px; left: 3px; width: 6px; height: 12px; border: solid ${INKS.accent}; border-width: 0 2px 2px 0; transform: rotate(45deg) }
 .stats { display: flex; gap: 10px; padding: 2px 0 14px }
 .stats div { flex: 1; padding: 10px; border-radius: 8px; background: ${INKS.box}; text-align: center }
 .stats dt { ${cssFont(FONTS.small)}; color: ${INKS.muted} }

@@ -34,31 +34,28 @@ function widthOf(text: string): number {
 }
 
 /** Cuts a text into at least as many lines as any print engine needs. Joined, they give the text back. */
-export function linesOf(text: string, widthPx: number, { size, bold }: Font): string[] {
-  const room = widthPx / size / (bold ? BOLD_WIDENING : 1);
+export function linesOf(text: string, widthPx: number, font: Font, boldLength = font.bold ? text.length : 0): string[] {
+  const room = widthPx / font.size;
   const lines: string[] = [];
-  let [line, used] = ['', 0];
+  let [line, used, placed] = ['', 0, 0];
 
   function endLine() {
     lines.push(line);
     [line, used] = ['', 0];
   }
 
-  function place(piece: string) {
-    const width = widthOf(piece);
-    if (line && used + width > room) endLine();
+  function place(piece: string): void {
+    const width = widthOf(piece) * (placed < boldLength ? BOLD_WIDENING : 1);
+    const isSpace = piece === ' ' || piece === '\n';
+    if (line && !isSpace && used + width > room) endLine();
     if (width > room && piece.length > 2) return [...piece].forEach(place);
     line += piece;
     used += width;
+    placed += piece.length;
+    if (piece === '\n') endLine();
   }
 
-  for (const piece of text.match(/[^ \n]+|[ \n]/g) ?? []) {
-    if (piece === ' ' || piece === '\n') {
-      line += piece;
-      used += widthOf(' ');
-      if (piece === '\n') endLine();
-    } else place(piece);
-  }
+  text.match(/[^ \n]+|[ \n]/g)?.forEach(place);
   if (line) endLine();
   return lines;
 }

@@ -1,0 +1,169 @@
+import { groupBy } from '../../collections';
+import { areasOf, byArea } from '../areas';
+import { point, prose, section } from '../body';
+import { daysOf, doneItems, isOneDay, loosePhotos, notesOfKind, openItems, type Facts, type ItemFact, type NoteFact, type PhotoFact } from '../facts';
+import { capitalized, joined, sentences, withAside, type Wording } from '../wording';
+import { highlightsOf, pairsByArea, type TemplateWriters, type Writer } from './voice';
+
+const MOST_HIGHLIGHTS_PER_AREA = 3;
+
+const wordsOf = (notes: readonly NoteFact[]) => sentences(...notes.map(({ text }) => text));
+
+function dayByDay(notes: readonly NoteFact[], { day }: Wording) {
+  return [...groupBy(notes, (note) => note.day)].map(([date, group]) =>
+    point(capitalized(day(date, 'spoken')), wordsOf(group)),
+  );
+}
+
+/** A lone note stands as a sentence. Several make a list. */
+function noteLines(notes: readonly NoteFact[], { day }: Wording, dated = false) {
+  return notes.map(({ area, text, day: date }) => {
+    const label = joined(', ', area, dated && (area ? day(date, 'spoken') : capitalized(day(date, 'spoken'))));
+    return label || notes.length > 1 ? point(label, sentences(text)) : sentences(text);
+  });
+}
+
+function itemLines(items: readonly ItemFact[], { photoNumbers }: Wording) {
+  return items.map(({ text, photo, doneOn }) =>
+    point(null, withAside(text, photo && photoNumbers([photo])), doneOn ? 'done' : 'open'),
+  );
+}
+
+function tourOf(photos: readonly PhotoFact[], { say, photoNumbers, numbered }: Wording): string {
+  const highlights = highlightsOf(photos, MOST_HIGHLIGHTS_PER_AREA);
+  const others = photos.filter((photo) => !highlights.includes(photo));
+  return sentences(
+    ...highlights.map((photo) => withAside(photo.note, photoNumbers([photo]))),
+    others.length > 0 && say(highlights.length > 0 ? 'client.seeAlso' : 'client.see', numbered(others)),
+  );
+}
+
+function tourByArea(photos: readonly PhotoFact[], wording: Wording) {
+  if (areasOf(photos).length === 0) return [photos.some(({ note }) => note) && tourOf(photos, wording)];
+  return byArea(photos).map(([area, group]) => point(area ?? wording.say('client.otherPhotos'), tourOf(group, wording)));
+}
+
+function needs(notes: readonly NoteFact[], wording: Wording) {
+  return section(wording.say('client.needs'), noteLines(notes, wording));
+}
+
+function workAndPhotos(facts: Facts, wording: Wording) {
+  const { say } = wording;
+  const work = notesOfKind(facts, 'work');
+  const workLines = (notes: NoteFact[]) => (isOneDay(facts) ? [wordsOf(notes)] : dayByDay(notes, wording));
+  const areas = byArea(work.filter(({ area }) => area));
+  const elsewhere = facts.photos.filter((photo) => !areas.some(([area]) => area === photo.area));
+  return [
+    section(say('client.work'), workLines(work.filter(({ area }) => !area))),
+    ...areas.map(([area, notes]) => {
+      const photos = facts.photos.filter((photo) => photo.area === area);
+      const tour = tourOf(photos, wording);
+      return section(area, [...workLines(notes), photos.some(({ note }) => note) ? say('client.inPhotos', { tour }) : tour]);
+    }),
+    section(say(elsewhere.length < facts.photos.length ? 'client.morePhotos' : 'client.photos'), tourByArea(elsewhere, wording)),
+  ];
+}
+
+const TEMPLATES: TemplateWriters = {
+  daily(facts, wording) {
+    const { say, day, dates, counted } = wording;
+    const { photos, notes, items, range } = facts;
+    const dated = !isOneDay(facts);
+    const lastDay = daysOf(notes).at(-1);
+    const [asked, plans] = [notesOfKind(facts, 'need'), notesOfKind(facts, 'next')];
+    const oldPlanDay = plans.find((plan) => plan.day !== lastDay)?.day;
+    const hasNews = photos.length + notes.length + items.length > 0;
+    return [
+      prose(
+        sentences(
+          say(hasNews ? 'client.update' : 'client.noNews', dates(range, 'spoken')),
+          photos.length > 0 && say('client.photosFollow', counted(photos)),
+        ),
+      ),
+      needs(asked.filter((note) => note.day === lastDay), wording),
+      ...workAndPhotos(facts, wording),
+      section(say('client.deliveries'), noteLines(notesOfKind(facts, 'delivery'), wording, dated)),
+      section(say('client.delays'), noteLines(notesOfKind(facts, 'delay'), wording, dated)),
+      section(say('client.earlierNeeds'), noteLines(asked.filter((note) => note.day !== lastDay), wording, true)),
+      section(
+        oldPlanDay ? say('client.oldPlan', { day: day(oldPlanDay, 'spoken') }) : say('client.next'),
+        noteLines(plans, wording),
+      ),
+      section(say('client.done'), itemLines(doneItems(facts), wording)),
+      section(say('client.open'), itemLines(openItems(facts), wording)),
+    ];
+  },
+
+  beforeAfter(facts, wording) {
+    const { say, when, counted } = wording;
+    const { pairs, photos } = facts;
+    const comparison = ([before, after]: Facts['pairs'][number]) => {
+      const values = { before: before.number, after: after.number, start: when(before, 'spoken'), end: when(after, 'spoken') };
+      return sentences(
+        say('client.pair', { ...values, context: before.day === after.day ? undefined : 'span' }),
+        after.category === 'progress' && say('client.partway', values),
+      );
+    };
+    const loose = loosePhotos(facts);
+    return [
+      prose(
+        pairs.length > 0
+          ? say('client.pairs', counted(pairs))
+          : sentences(say('client.noPairs'), photos.length > 0 && say('client.photosFollow', counted(photos))),
+      ),
+      ...pairsByArea(facts).map(({ area, pairs: group, work }) =>
+        section(area ?? say('client.sideBySide'), [
+          sentences(...group.map(comparison), work.length > 0 && say('client.inBetween')),
+          ...dayByDay(work, wording),
+        ]),
+      ),
+      section(say(pairs.length > 0 ? 'client.morePhotos' : 'client.photos'), tourByArea(loose, wording)),
+    ];
+  },
+
+  punch(facts, wording) {
+    const { say, day, counted } = wording;
+    const [open, done] = [openItems(facts), doneItems(facts)];
+    return [
+      prose(
+        sentences(
+          say('client.punchList', { day: day(facts.range.end, 'spoken') }),
+          facts.items.length === 0 && say('client.emptyList'),
+          done.length > 0 && say('client.doneCount', counted(done)),
+          facts.items.length > 0 && capitalized(say('client.openCount', counted(open))),
+        ),
+      ),
+      needs(notesOfKind(facts, 'need'), wording),
+      section(say('client.open'), itemLines(open, wording)),
+      section(say('client.done'), itemLines(done, wording)),
+      section(say('client.morePhotos'), tourByArea(loosePhotos(facts), wording)),
+      section(say('client.next'), noteLines(notesOfKind(facts, 'next'), wording)),
+    ];
+  },
+
+  photoLog({ photos, range }, wording) {
+    const { say, dates, datesOf, counted } = wording;
+    if (photos.length === 0) return [prose(say('client.noNews', dates(range, 'spoken')))];
+    return [
+      prose(
+        sentences(
+          say('client.album', { ...counted(photos), ...datesOf(photos, 'spoken') }),
+          areasOf(photos).length > 1 && say('client.albumOrder'),
+        ),
+      ),
+      section(say('client.photos'), tourByArea(photos, wording)),
+    ];
+  },
+};
+
+/** A short letter: what we need, what happened in each area, and what comes next. */
+export const writeForClient: Writer = (facts, wording) => {
+  const { say } = wording;
+  const { job, company, template } = facts;
+  return [
+    prose(job.clientName ? say('client.helloName', { name: job.clientName }) : say('client.hello')),
+    ...TEMPLATES[template](facts, wording),
+    prose(say(`client.closing.${template}`)),
+    prose(say('client.thanks'), company.name, company.contactLine),
+  ];
+};
