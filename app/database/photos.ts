@@ -21,8 +21,24 @@ export async function insertPhoto(db: Db, photo: Photo): Promise<void> {
 
 export type PhotoChanges = Partial<Omit<Photo, 'id' | 'filePath' | 'markup'>>;
 
+const updateListed = (db: Db, ids: readonly string[], changes: PhotoChanges) =>
+  db.updateTable('photo').set(changes).where('id', 'in', idList(ids));
+
 export async function updatePhotos(db: Db, ids: readonly string[], changes: PhotoChanges): Promise<void> {
-  await db.updateTable('photo').set(changes).where('id', 'in', idList(ids)).execute();
+  await updateListed(db, ids, changes).execute();
+}
+
+/** Gives the number changed. */
+export async function updatePhotosNotFiledByHand(
+  db: Db,
+  ids: readonly string[],
+  changes: PhotoChanges,
+): Promise<number> {
+  const changed = await updateListed(db, ids, changes)
+    .where('filedBy', '<>', 'hand')
+    .returning('id')
+    .execute();
+  return changed.length;
 }
 
 export async function deletePhotoRows(db: Db, ids: readonly string[]): Promise<void> {

@@ -40,6 +40,7 @@ export const files: Files = {
   async remove(path) {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
+  freeBytes: async () => Paths.availableDiskSpace,
   openSource: async (sourceUri) => new File(sourceUri),
   openUri: async (path) => ({ uri: fileAt(path).uri, release() {} }),
 };

@@ -14,6 +14,7 @@ export interface Files {
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
   /** A file outside app storage, such as a picture in the camera roll. */
   openSource(sourceUri: string): Promise<{ size: number; bytes(): Promise<Uint8Array<ArrayBuffer>> }>;
   /** For the libraries that take a URI. Never store it, and release it after use. */

@@ -69,6 +69,10 @@ export const files: Files = {
       await folder.removeEntry(name, { recursive: true });
     });
   },
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
   openSource,
   async openUri(path) {
     const uri = URL.createObjectURL(await read(path));

@@ -1,1 +1,73 @@
-export function usePhotoUpkeep(): void {}
+import { useEffect } from 'react';
+import { watchTables } from '@/database/changes';
+import { database } from '@/database/connection';
+import { findUnmeasuredPhoto } from '@/database/photoUpkeep';
+import { groupBy } from '@/domain/collections';
+import type { Photo } from '@/domain/records/photo';
+import { i18n } from '@/locales/i18n';
+import { tell } from '@/store/dialogs';
+import { clearDeletedPhotos } from './services/deletePhotos';
+import { arrivingPhotoIds, finishInterruptedPhotos } from './services/pendingPhotos';
+import { measurePhoto, photoCopy, THUMBNAIL } from './services/photoCopies';
+
+const QUIET_MS = 500;
+
+function tellOfInterrupted(photos: Photo[]) {
+  for (const [source, { length: count }] of groupBy(photos, (photo) => photo.source)) {
+    void tell({
+      tone: 'wait',
+      title: i18n.t('photos.interrupted.title', { count }),
+      message: i18n.t(`photos.interrupted.${source}`),
+    });
+  }
+}
+
+function startUpkeep(): () => void {
+  const unreadableIds: string[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let working = false;
+  let stopped = false;
+
+  function waitForQuiet() {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(work, QUIET_MS);
+  }
+
+  async function prepareNextPhoto() {
+    const photo = await findUnmeasuredPhoto(database(), unreadableIds);
+    if (!photo) return;
+    // Hashing holds up JavaScript, so it gives way to the shutter.
+    if (arrivingPhotoIds.size === 0) {
+      await photoCopy(photo, THUMBNAIL).catch(() => {});
+      await measurePhoto(photo).catch(() => unreadableIds.push(photo.id));
+    }
+    waitForQuiet();
+  }
+
+  async function work() {
+    if (working) return waitForQuiet();
+    working = true;
+    for (const chore of [
+      () => finishInterruptedPhotos().then(tellOfInterrupted),
+      clearDeletedPhotos,
+      prepareNextPhoto,
+    ]) {
+      // A restore or a full disk can fail any chore. The next change to the photos starts them again.
+      if (!stopped) await chore().catch(() => {});
+    }
+    working = false;
+  }
+
+  waitForQuiet();
+  const stopWatching = watchTables(['photo'], waitForQuiet);
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    stopWatching();
+  };
+}
+
+/** In quiet moments, finishes what a kill cut off, and makes each new photo's thumbnail and hash. */
+export function usePhotoUpkeep(): void {
+  useEffect(() => startUpkeep(), []);
+}

@@ -1,4 +1,5 @@
+import { PhotoDetailScreen } from '@/features/photos/PhotoDetailScreen';
 import type { ScreensOf } from '@/types/routes';
 import type { PhotoRoutes } from '@/types/routes/photos';
 
-export const photoScreens: Partial<ScreensOf<PhotoRoutes>> = {};
+export const photoScreens: ScreensOf<PhotoRoutes> = { PhotoDetail: PhotoDetailScreen };

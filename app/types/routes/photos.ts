@@ -1,3 +1,6 @@
+import type { PhotoCategory } from '@/domain/records/photo';
+
 export type PhotoRoutes = {
-  PhotoDetail: { photoId: string };
+  /** The grid's filters come along, so that Previous and Next stay within them. */
+  PhotoDetail: { photoId: string; category?: PhotoCategory; only?: 'favorites' };
 };

@@ -1,16 +1,18 @@
 import { getCompany } from '@/database/company';
 import { database } from '@/database/connection';
-import { insertPhoto, updatePhotos } from '@/database/photos';
+import { insertPhoto } from '@/database/photos';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import { pictures } from '@/device/pictures';
 import { isStorageFull } from '@/device/storageFull';
+import { hasLocation } from '@/domain/fences';
 import { LIMITS } from '@/domain/limits';
 import { pendingPhoto } from '@/domain/photos/newPhoto';
 import { megapixelsOf } from '@/domain/photos/pictureSize';
 import type { Photo } from '@/domain/records/photo';
 import { accept, refuse, type Result } from '@/domain/result';
 import { deletePhotos } from './deletePhotos';
+import { arrivingPhotoIds, markArrived } from './pendingPhotos';
 import { copyPath, THUMBNAIL } from './photoCopies';
 
 export interface PhotoImport extends Pick<
@@ -78,15 +80,18 @@ export async function importPhoto({
     timeSource,
     timeZone: (await getCompany(db)).timeZone,
     createdAt: Date.now(),
-    ...(lat !== null && lng !== null && (lat !== 0 || lng !== 0) && { lat, lng }),
+    ...(hasLocation({ lat, lng }) && { lat, lng }),
   });
-  await insertPhoto(db, photo);
+  arrivingPhotoIds.add(photo.id);
   try {
+    await insertPhoto(db, photo);
     await picture.value(photo);
-    await updatePhotos(db, [photo.id], { state: 'ready' });
+    await markArrived(photo);
   } catch (error) {
     await deletePhotos([photo.id]);
     throw error;
+  } finally {
+    arrivingPhotoIds.delete(photo.id);
   }
   return accept({ ...photo, state: 'ready' });
 }

@@ -1,0 +1,55 @@
+import type { CameraView } from 'expo-camera';
+import { Platform } from 'react-native';
+import { createLock } from '@/domain/lock';
+
+/** iOS raises its greatest zoom to this power, where the others multiply theirs by it. */
+export const ZOOM_STEPS = Platform.OS === 'ios' ? [0, 0.1, 0.2, 0.3, 0.4] : [0, 0.25, 0.4, 0.6, 0.8];
+
+// Android would otherwise decode, turn and compress each picture again before taking the next.
+const PICTURE = { imageType: 'jpg', quality: 0.85, skipProcessing: true } as const;
+
+// Counted in beats, not by the clock, so that time spent suspended is not held against the camera.
+const BEAT_MS = 50;
+const MOST_BEATS = 300;
+
+class CameraStalled extends Error {}
+
+const nextBeat = () => new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), BEAT_MS));
+const isNotReady = (error: unknown) => (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+
+/** Takes pictures in turn, as iOS refuses a second while one is pending. Early ones wait for the camera to start. */
+export function createCaptureQueue() {
+  const turns = createLock();
+  let camera: CameraView | null = null;
+  let stalls = 0;
+
+  async function capture(): Promise<string> {
+    let taking: Promise<{ uri: string }> | undefined;
+    for (let beat = 0; beat < MOST_BEATS; beat++) {
+      const waiting = nextBeat();
+      try {
+        taking ??= camera?.takePictureAsync({ ...PICTURE });
+        const picture = await Promise.race([taking ?? waiting, waiting]);
+        if (picture) return picture.uri;
+      } catch (error) {
+        if (!isNotReady(error)) throw error;
+        taking = undefined;
+        await waiting;
+      }
+    }
+    stalls += 1;
+    throw new CameraStalled();
+  }
+
+  return {
+    /** Give it the camera once that is ready, and null when it goes. */
+    attach(ready: CameraView | null) {
+      camera = ready;
+    },
+    /** The picture's URI, for `files.moveIn`. A stall fails every tap queued behind it at once. */
+    take(): Promise<string> {
+      const stallsAtTap = stalls;
+      return turns.run(() => (stalls === stallsAtTap ? capture() : Promise.reject(new CameraStalled())));
+    },
+  };
+}
