@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { withScreenBoundary } from '@/components/ScreenBoundary';
+import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { whenFreeToLeave } from '@/store/screenHold';
@@ -55,8 +57,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+// A browser stacks the other tabs underneath, where the keyboard could still reach them.
+function TabScreen({ children }: { children: ReactNode }) {
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
 export const tabNavigatorProps = {
   tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
-  screenLayout: withScreenBoundary,
+  screenLayout: ({ children }: { children: ReactNode }) => <TabScreen>{children}</TabScreen>,
 };
