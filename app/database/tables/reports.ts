@@ -1,5 +1,6 @@
+import type { ColumnType } from 'kysely';
 import type { ChangeOrder, DailyNote, PunchItem } from '@/domain/records/jobNotes';
-import type { Report } from '@/domain/records/report';
+import type { Report, ReportDraft, TextEdit } from '@/domain/records/report';
 import type { ColumnKinds, TableOf } from './columns';
 
 export interface ReportTables {
@@ -7,6 +8,14 @@ export interface ReportTables {
   punchItem: PunchItem;
   changeOrder: TableOf<ChangeOrder>;
   report: TableOf<Report>;
+  reportDraft: TableOf<Omit<ReportDraft, 'textEdit'>> & {
+    textEdit: ColumnType<TextEdit | null, string | null, string | null>;
+  };
 }
 
-export const reportColumns: ColumnKinds = { done: 'boolean', photoIds: 'json' };
+export const reportColumns: ColumnKinds = {
+  done: 'boolean',
+  photoIds: 'json',
+  picks: 'json',
+  textEdit: 'json',
+};

@@ -26,7 +26,10 @@ function runningText(text: string, look: keyof typeof PARAGRAPHS, mark = '', bol
       html: html`<p class="${look} ${isStart && mark}">${content}</p>`,
       height: lines.length * font.lineHeight + gap,
       split(room) {
-        const count = Math.min(Math.floor((room - gap) / font.lineHeight), lines.length - FEWEST_LINES_LEFT_ALONE);
+        const count = Math.min(
+          Math.floor((room - gap) / font.lineHeight),
+          lines.length - FEWEST_LINES_LEFT_ALONE,
+        );
         if (count < FEWEST_LINES_LEFT_ALONE) return null;
         return [blockOf(lines.slice(0, count), isStart), blockOf(lines.slice(count), false)];
       },

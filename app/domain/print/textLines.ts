@@ -34,7 +34,12 @@ function widthOf(text: string): number {
 }
 
 /** Cuts a text into at least as many lines as any print engine needs. Joined, they give the text back. */
-export function linesOf(text: string, widthPx: number, font: Font, boldLength = font.bold ? text.length : 0): string[] {
+export function linesOf(
+  text: string,
+  widthPx: number,
+  font: Font,
+  boldLength = font.bold ? text.length : 0,
+): string[] {
   const room = widthPx / font.size;
   const lines: string[] = [];
   let [line, used, placed] = ['', 0, 0];

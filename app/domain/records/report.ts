@@ -23,6 +23,7 @@ export interface Report extends ReportChoice {
   id: string;
   photoIds: string[];
   bodyText: string;
+  changeOrderNumber: number | null;
   format: ReportFormat;
   filePath: string;
   createdAt: number;

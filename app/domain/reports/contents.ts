@@ -64,7 +64,9 @@ export function chooseContents(choice: ReportChoice, records: ReportRecords, pic
   const isInRange = (day: string) => day >= rangeStart && day <= rangeEnd;
   const dayAt = (instant: number) => dayOf(instant, records.company.timeZone);
 
-  const showable = new Map(records.photos.filter(({ isPrivate }) => !isPrivate).map((photo) => [photo.id, photo]));
+  const showable = new Map(
+    records.photos.filter(({ isPrivate }) => !isPrivate).map((photo) => [photo.id, photo]),
+  );
   const photosWith = (ids: (string | null)[]) => ids.flatMap((id) => showable.get(id ?? '') ?? []);
   const inRange = [...showable.values()].filter(({ takenOn }) => isInRange(takenOn));
 
@@ -87,7 +89,9 @@ export function chooseContents(choice: ReportChoice, records: ReportRecords, pic
     photoLog: () => inRange,
     beforeAfter: () => [
       ...paired,
-      ...inRange.filter(({ id, category }) => category === 'before' || category === 'after' || leftOut.has(id)),
+      ...inRange.filter(
+        ({ id, category }) => category === 'before' || category === 'after' || leftOut.has(id),
+      ),
     ],
     punch: () => {
       const attached = new Set(records.punchItems.map(({ photoId }) => photoId));
@@ -105,7 +109,11 @@ export function chooseContents(choice: ReportChoice, records: ReportRecords, pic
     ...evidence.filter((photo) => !paired.includes(photo)),
     ...(goesByArea ? byArea(inRange).flatMap(([, group]) => group) : templatePhotos),
   ]);
-  const notes = notesFor(choice, records.notes.filter(({ date }) => isInRange(date)), paired);
+  const notes = notesFor(
+    choice,
+    records.notes.filter(({ date }) => isInRange(date)),
+    paired,
+  );
 
   return {
     offered: { photos: [...showable.values()].filter((photo) => photos.has(photo)), notes, items },

@@ -1,5 +1,6 @@
 import type { Day, DayRange } from '../calendar';
 import { groupBy } from '../collections';
+import { hasLocation } from '../fences';
 import { createRunningRounder } from '../payroll/hours';
 import type { ChangeOrder, DailyNote } from '../records/jobNotes';
 import type { Photo } from '../records/photo';
@@ -46,8 +47,10 @@ export interface CrewDay {
   shifts: [string, string][];
 }
 
-export interface ChangeFact
-  extends Pick<ChangeOrder, 'number' | 'date' | 'scopeChange' | 'reason' | 'addedCostCents' | 'addedDays'> {
+export interface ChangeFact extends Pick<
+  ChangeOrder,
+  'number' | 'date' | 'scopeChange' | 'reason' | 'addedCostCents' | 'addedDays'
+> {
   evidence: PhotoFact[];
 }
 
@@ -64,8 +67,9 @@ export interface Facts extends Pick<ReportChoice, 'template' | 'audience' | 'lan
   change: ChangeFact | null;
 }
 
-function provenanceOf({ lat, lng, accuracyM, source, sha256, markup, takenAt, timeZone }: Photo): Provenance {
-  const place = lat !== null && lng !== null && (lat !== 0 || lng !== 0) ? { lat, lng, accuracyM } : null;
+function provenanceOf(photo: Photo): Provenance {
+  const { accuracyM, source, sha256, markup, takenAt, timeZone } = photo;
+  const place = hasLocation(photo) ? { lat: photo.lat, lng: photo.lng, accuracyM } : null;
   return { zoneName: zoneNameAt(takenAt, timeZone), place, source, sha256, isMarkedUp: markup.length > 0 };
 }
 
@@ -143,7 +147,8 @@ export function gatherFacts(choice: ReportChoice, records: ReportRecords, conten
 }
 
 export const isOneDay = ({ range }: Facts) => range.start === range.end;
-export const notesOfKind = ({ notes }: Facts, wanted: NoteFact['kind']) => notes.filter(({ kind }) => kind === wanted);
+export const notesOfKind = ({ notes }: Facts, wanted: NoteFact['kind']) =>
+  notes.filter(({ kind }) => kind === wanted);
 export const openItems = ({ items }: Facts) => items.filter(({ doneOn }) => doneOn === null);
 export const doneItems = ({ items }: Facts) => items.filter(({ doneOn }) => doneOn !== null);
 

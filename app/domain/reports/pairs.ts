@@ -19,7 +19,8 @@ function pairWithinArea(photos: readonly Photo[]): PhotoPair[] {
 
 /** The photos are in time order. Pairs that the user made hold for as long as both photos are among them. */
 export function pairPhotos(photos: readonly Photo[], chosen: readonly PhotoPair[] | null): PhotoPair[] {
-  if (!chosen) return [...groupBy(photos, ({ area }) => foldText(area ?? '')).values()].flatMap(pairWithinArea);
+  if (!chosen)
+    return [...groupBy(photos, ({ area }) => foldText(area ?? '')).values()].flatMap(pairWithinArea);
   const unused = new Set(photos.map(({ id }) => id));
   return chosen.filter(({ beforeId, afterId }) => unused.delete(beforeId) && unused.delete(afterId));
 }

@@ -29,7 +29,8 @@ const BASE64_GROWTH = 4 / 3;
 
 /** What a report's pictures may weigh in all, beside its logo and markup. */
 export function pictureBudget(format: 'pdf' | 'html', photoCount: number, otherBytes: number): number {
-  const room = (EMAIL_BYTES - BYTES_FOR_TEXT_AND_FONTS - otherBytes) / (format === 'html' ? BASE64_GROWTH : 1);
+  const room =
+    (EMAIL_BYTES - BYTES_FOR_TEXT_AND_FONTS - otherBytes) / (format === 'html' ? BASE64_GROWTH : 1);
   return photoCount > 100 ? Math.max(room, photoCount * LEAST_BYTES_EACH) : room;
 }
 
@@ -53,7 +54,9 @@ export async function fitPictures<Photo, Copy extends { bytes: number }>(
   }
 
   while (spent() > budget) {
-    const [heaviest] = made.filter(({ size }) => size !== SMALLEST).sort((a, b) => b.copy.bytes - a.copy.bytes);
+    const [heaviest] = made
+      .filter(({ size }) => size !== SMALLEST)
+      .sort((a, b) => b.copy.bytes - a.copy.bytes);
     if (!heaviest) break;
     heaviest.size = SIZES[SIZES.indexOf(heaviest.size) + 1] ?? SMALLEST;
     heaviest.copy = await makeCopy(heaviest.photo, heaviest.size);

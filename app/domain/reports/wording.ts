@@ -14,7 +14,10 @@ export const joined = (separator: string, ...pieces: Piece[]) => pieces.filter(B
 
 /** Runs pieces together, adding a period to each that has no ending of its own. */
 export function sentences(...pieces: Piece[]): string {
-  return joined(' ', ...pieces.map((piece) => piece && (/[.!?…:]["”’)]?$/.test(piece) ? piece : `${piece}.`)));
+  return joined(
+    ' ',
+    ...pieces.map((piece) => piece && (/[.!?…:]["”’)]?$/.test(piece) ? piece : `${piece}.`)),
+  );
 }
 
 /** "Tarp is on." with "photo 2" gives "Tarp is on (photo 2)." An abbreviation keeps its own period. */
@@ -24,7 +27,11 @@ export function withAside(text: string, aside: Piece): string {
 
 export const quoted = (text: string) => text && `“${text}”`;
 
-const WITH_YEAR: Partial<Record<DayStyle, DayStyle>> = { spoken: 'full', short: 'medium', monthDay: 'medium' };
+const WITH_YEAR: Partial<Record<DayStyle, DayStyle>> = {
+  spoken: 'full',
+  short: 'medium',
+  monthDay: 'medium',
+};
 
 /** A language's ways with lists, numbers, dates and photo references. */
 export function wordingFor(language: Language, say: Say, range: DayRange) {

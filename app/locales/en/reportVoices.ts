@@ -1,14 +1,14 @@
 // These state only what was recorded. None may say that work is complete, on schedule, approved or safe.
 export const reportVoices = {
-    note: {
-      weather: 'Weather',
-      work: 'Work',
-      delivery: 'Delivery',
-      reading: 'Reading',
-      delay: 'Delay',
-      need: 'Asked of client',
-      next: 'Next',
-    },
+  note: {
+    weather: 'Weather',
+    work: 'Work',
+    delivery: 'Delivery',
+    reading: 'Reading',
+    delay: 'Delay',
+    need: 'Asked of client',
+    next: 'Next',
+  },
   client: {
     hello: 'Hello,',
     helloName: 'Hello {{name}},',
@@ -35,15 +35,18 @@ export const reportVoices = {
     oldPlan: 'Our plan as of {{day}}',
     done: 'Checked off our list',
     open: 'Still on our list',
-    pairs_one: 'It’s easy to forget how things looked at the start, so we’ve put two photos side by side for you.',
-    pairs_other: 'It’s easy to forget how things looked at the start, so we’ve put {{number}} pairs of photos side by side for you.',
+    pairs_one:
+      'It’s easy to forget how things looked at the start, so we’ve put two photos side by side for you.',
+    pairs_other:
+      'It’s easy to forget how things looked at the start, so we’ve put {{number}} pairs of photos side by side for you.',
     noPairs: 'We don’t have a before-and-after pair to show you yet.',
     sideBySide: 'Side by side',
     pair: 'Compare photo {{before}} with photo {{after}}, both from {{start}}.',
     pair_span: 'Photo {{before}} is how it looked on {{start}}, and photo {{after}} is from {{end}}.',
     partway: 'That second one is a progress photo.',
     inBetween: 'Here is what we did along the way:',
-    punchList: 'We keep a list of things to fix or finish on your project. Here is where it stands on {{day}}.',
+    punchList:
+      'We keep a list of things to fix or finish on your project. Here is where it stands on {{day}}.',
     emptyList: 'There is nothing on it.',
     doneCount_one: 'We’ve checked off one item.',
     doneCount_other: 'We’ve checked off {{number}} items.',
@@ -129,7 +132,8 @@ export const reportVoices = {
     entries: 'Written entries',
     pairing_zero: 'No photographs are paired.',
     pairing_one: 'Two photographs are set side by side as a pair. They may differ in viewpoint.',
-    pairing_other: 'Photographs are set side by side in {{number}} pairs. The two in a pair may differ in viewpoint.',
+    pairing_other:
+      'Photographs are set side by side in {{number}} pairs. The two in a pair may differ in viewpoint.',
     unpaired: 'Photographs without a pair',
     itemStatus: 'Each item’s status is the one that the contractor had entered as of {{day}}.',
     open: 'Punch list items listed as open',

@@ -2,15 +2,15 @@ import type { reportVoices as english } from '../en/reportVoices';
 
 // A report says "usted" to its reader, where the app says "tú" to its user.
 export const reportVoices: typeof english = {
-    note: {
-      weather: 'Clima',
-      work: 'Trabajo',
-      delivery: 'Entrega',
-      reading: 'Medición',
-      delay: 'Retraso',
-      need: 'Solicitud al cliente',
-      next: 'Próximos pasos',
-    },
+  note: {
+    weather: 'Clima',
+    work: 'Trabajo',
+    delivery: 'Entrega',
+    reading: 'Medición',
+    delay: 'Retraso',
+    need: 'Solicitud al cliente',
+    next: 'Próximos pasos',
+  },
   client: {
     hello: 'Hola:',
     helloName: 'Hola, {{name}}:',
@@ -38,14 +38,16 @@ export const reportVoices: typeof english = {
     done: 'Lo que ya tachamos de la lista',
     open: 'Lo que queda en nuestra lista',
     pairs_one: 'Es fácil olvidar cómo se veía todo al principio, así que le pusimos dos fotos lado a lado.',
-    pairs_other: 'Es fácil olvidar cómo se veía todo al principio, así que le preparamos {{number}} pares de fotos para comparar.',
+    pairs_other:
+      'Es fácil olvidar cómo se veía todo al principio, así que le preparamos {{number}} pares de fotos para comparar.',
     noPairs: 'Todavía no tenemos un par de fotos de antes y después para mostrarle.',
     sideBySide: 'Lado a lado',
     pair: 'Compare la foto {{before}} con la foto {{after}}, ambas del {{start}}.',
     pair_span: 'La foto {{before}} muestra cómo se veía el {{start}}, y la foto {{after}} es del {{end}}.',
     partway: 'Esta última es una foto de avance.',
     inBetween: 'Esto es lo que hicimos en ese tiempo:',
-    punchList: 'Llevamos una lista de los detalles por arreglar o terminar en su proyecto. Así está al {{day}}.',
+    punchList:
+      'Llevamos una lista de los detalles por arreglar o terminar en su proyecto. Así está al {{day}}.',
     emptyList: 'No hay nada anotado.',
     doneCount_one: 'Ya tachamos uno.',
     doneCount_other: 'Ya tachamos {{number}}.',
@@ -117,12 +119,16 @@ export const reportVoices: typeof english = {
     imported_other: 'Las fotografías {{numbers}} se importaron de la galería del dispositivo.',
     unlocated_one: 'No se registró la ubicación de la fotografía {{numbers}}.',
     unlocated_other: 'No se registró la ubicación de las fotografías {{numbers}}.',
-    undated_one: 'La fotografía {{numbers}} no tenía hora de captura, por lo que se indica la fecha de su archivo.',
-    undated_other: 'Las fotografías {{numbers}} no tenían hora de captura, por lo que se indica la fecha de sus archivos.',
+    undated_one:
+      'La fotografía {{numbers}} no tenía hora de captura, por lo que se indica la fecha de su archivo.',
+    undated_other:
+      'Las fotografías {{numbers}} no tenían hora de captura, por lo que se indica la fecha de sus archivos.',
     photographs_one: 'fotografía {{numbers}}',
     photographs_other: 'fotografías {{numbers}}',
-    seeCaptions_one: 'La hora, la ubicación, el origen y el hash del archivo se indican junto a la fotografía.',
-    seeCaptions_other: 'La hora, la ubicación, el origen y el hash del archivo se indican junto a cada fotografía.',
+    seeCaptions_one:
+      'La hora, la ubicación, el origen y el hash del archivo se indican junto a la fotografía.',
+    seeCaptions_other:
+      'La hora, la ubicación, el origen y el hash del archivo se indican junto a cada fotografía.',
     noLocation: 'No se registró la ubicación',
     noAccuracy: 'precisión no registrada',
     source: { camera: 'Cámara de la aplicación', sifter: 'Importada de la galería' },
@@ -131,7 +137,8 @@ export const reportVoices: typeof english = {
     entries: 'Anotaciones',
     pairing_zero: 'No hay fotografías en pares.',
     pairing_one: 'Dos fotografías se presentan lado a lado. Su punto de vista puede ser distinto.',
-    pairing_other: 'Se presentan {{number}} pares de fotografías, lado a lado. El punto de vista puede variar dentro de un par.',
+    pairing_other:
+      'Se presentan {{number}} pares de fotografías, lado a lado. El punto de vista puede variar dentro de un par.',
     unpaired: 'Fotografías sin par',
     itemStatus: 'El estado de cada punto es el que el contratista había anotado al {{day}}.',
     open: 'Puntos que figuran como abiertos',
@@ -144,7 +151,8 @@ export const reportVoices: typeof english = {
     method:
       'Las horas, las coordenadas y la precisión (±) son las que indicó el dispositivo. Las áreas y las categorías las asignó el contratista. Las imágenes son copias reducidas; cada hash SHA-256 corresponde al archivo original guardado en la aplicación.',
     markedUp_one: 'Las marcas de la fotografía {{numbers}} se dibujaron después y no están en el original.',
-    markedUp_other: 'Las marcas de las fotografías {{numbers}} se dibujaron después y no están en los originales.',
+    markedUp_other:
+      'Las marcas de las fotografías {{numbers}} se dibujaron después y no están en los originales.',
   },
   change: {
     title: 'Orden de cambio {{number}}',

@@ -51,10 +51,24 @@ CREATE TABLE report (
   rangeEnd TEXT NOT NULL,
   photoIds TEXT NOT NULL,
   bodyText TEXT NOT NULL,
+  changeOrderNumber INTEGER,
   format TEXT NOT NULL,
   filePath TEXT NOT NULL,
   createdAt INTEGER NOT NULL
 );
 CREATE INDEX reportByJob ON report (jobId, createdAt);
-CREATE INDEX reportByTime ON report (createdAt);
+CREATE INDEX reportByTime ON report (createdAt, jobId, template, audience, format);
+
+CREATE TABLE reportDraft (
+  jobId TEXT NOT NULL REFERENCES job ON DELETE CASCADE,
+  template TEXT NOT NULL,
+  audience TEXT NOT NULL,
+  language TEXT NOT NULL,
+  rangeStart TEXT NOT NULL,
+  rangeEnd TEXT NOT NULL,
+  unsentSince INTEGER,
+  picks TEXT NOT NULL,
+  textEdit TEXT,
+  PRIMARY KEY (jobId, template, audience, language, rangeStart, rangeEnd)
+);
 `;

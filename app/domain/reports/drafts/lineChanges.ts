@@ -29,22 +29,36 @@ function lastCommonLine(original: readonly string[], changed: readonly string[])
 
 export function lineChanges(original: readonly string[], changed: readonly string[]): LineChange[] {
   const changes: LineChange[] = [];
-  let match: Match | undefined = { from: original.length, to: changed.length, previous: lastCommonLine(original, changed) };
+  let match: Match | undefined = {
+    from: original.length,
+    to: changed.length,
+    previous: lastCommonLine(original, changed),
+  };
   for (; match; match = match.previous) {
     const start = (match.previous?.from ?? -1) + 1;
     const lines = changed.slice((match.previous?.to ?? -1) + 1, match.to);
     // Lines reworded one for one are separate changes, so that an edit to one leaves its neighbors free.
     if (lines.length === match.from - start)
-      changes.unshift(...lines.map((line, index) => ({ start: start + index, end: start + index + 1, lines: [line] })));
+      changes.unshift(
+        ...lines.map((line, index) => ({ start: start + index, end: start + index + 1, lines: [line] })),
+      );
     else changes.unshift({ start, end: match.from, lines });
   }
   return changes;
 }
 
 /** The original's lines from `start` up to `end`, with changes that lie among them in order. */
-export function applyChanges(original: readonly string[], changes: readonly LineChange[], start = 0, end = original.length): string[] {
+export function applyChanges(
+  original: readonly string[],
+  changes: readonly LineChange[],
+  start = 0,
+  end = original.length,
+): string[] {
   return [
-    ...changes.flatMap((change, index) => [...original.slice(changes[index - 1]?.end ?? start, change.start), ...change.lines]),
+    ...changes.flatMap((change, index) => [
+      ...original.slice(changes[index - 1]?.end ?? start, change.start),
+      ...change.lines,
+    ]),
     ...original.slice(changes.at(-1)?.end ?? start, end),
   ];
 }

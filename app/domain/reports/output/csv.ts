@@ -30,20 +30,41 @@ function photoColumns({ audience, change, template, pairs, photos }: Facts, { sa
     [say('csv.date'), ({ day }) => day],
   ];
   if (audience !== 'client') columns.push([say('csv.time'), ({ time }) => time ?? '']);
-  if (audience === 'inspector') columns.push([say('csv.zone'), ({ provenance }) => provenance?.zoneName ?? '']);
+  if (audience === 'inspector')
+    columns.push([say('csv.zone'), ({ provenance }) => provenance?.zoneName ?? '']);
   if (photos.some(({ isFileDate }) => isFileDate))
-    columns.push([say('csv.dateFrom'), ({ isFileDate }) => say(isFileDate ? 'csv.fromFile' : 'csv.fromCapture')]);
-  columns.push([say('csv.area'), ({ area }) => area ?? ''], [say('csv.category'), category], [say('csv.note'), ({ note }) => note]);
+    columns.push([
+      say('csv.dateFrom'),
+      ({ isFileDate }) => say(isFileDate ? 'csv.fromFile' : 'csv.fromCapture'),
+    ]);
+  columns.push(
+    [say('csv.area'), ({ area }) => area ?? ''],
+    [say('csv.category'), category],
+    [say('csv.note'), ({ note }) => note],
+  );
   if (template === 'beforeAfter')
-    columns.push([say('csv.pair'), (photo) => figure(pairs.findIndex((pair) => pair.includes(photo)) + 1 || '')]);
-  if (change) columns.push([say('csv.evidence'), (photo) => say(change.evidence.includes(photo) ? 'csv.yes' : 'csv.no')]);
+    columns.push([
+      say('csv.pair'),
+      (photo) => figure(pairs.findIndex((pair) => pair.includes(photo)) + 1 || ''),
+    ]);
+  if (change)
+    columns.push([
+      say('csv.evidence'),
+      (photo) => say(change.evidence.includes(photo) ? 'csv.yes' : 'csv.no'),
+    ]);
   if (audience !== 'inspector') return columns;
   return columns.concat(
     about<PhotoFact, Provenance>(
       ({ provenance }) => provenance,
       [
-        [say('csv.latitude'), ({ place }) => (place ? figure(degreesText(place.lat)) : say('csv.notRecorded'))],
-        [say('csv.longitude'), ({ place }) => (place ? figure(degreesText(place.lng)) : say('csv.notRecorded'))],
+        [
+          say('csv.latitude'),
+          ({ place }) => (place ? figure(degreesText(place.lat)) : say('csv.notRecorded')),
+        ],
+        [
+          say('csv.longitude'),
+          ({ place }) => (place ? figure(degreesText(place.lng)) : say('csv.notRecorded')),
+        ],
         [say('csv.accuracy'), ({ place }) => (place?.accuracyM ? figure(Math.ceil(place.accuracyM)) : '')],
         [say('csv.source'), ({ source }) => say(`inspector.source.${source}`)],
         [say('csv.hash'), ({ sha256 }) => sha256 ?? ''],
@@ -64,15 +85,22 @@ function punchTable(facts: Facts, wording: Wording) {
   ];
   const unattached = facts.photos.filter((photo) => !facts.items.some((item) => item.photo === photo));
   return tableOf<Row>(
-    [...about(({ item }: Row) => item, itemColumns), ...about(({ photo }: Row) => photo, photoColumns(facts, wording))],
-    [...facts.items.map((item) => ({ item, photo: item.photo })), ...unattached.map((photo) => ({ item: null, photo }))],
+    [
+      ...about(({ item }: Row) => item, itemColumns),
+      ...about(({ photo }: Row) => photo, photoColumns(facts, wording)),
+    ],
+    [
+      ...facts.items.map((item) => ({ item, photo: item.photo })),
+      ...unattached.map((photo) => ({ item: null, photo })),
+    ],
   );
 }
 
 function mainTable(facts: Facts, wording: Wording): CsvCell[][] {
   const { say } = wording;
   if (facts.template === 'punch') return punchTable(facts, wording);
-  if (facts.template !== 'daily' || facts.audience !== 'gc') return tableOf(photoColumns(facts, wording), facts.photos);
+  if (facts.template !== 'daily' || facts.audience !== 'gc')
+    return tableOf(photoColumns(facts, wording), facts.photos);
   return tableOf(
     [
       [say('csv.name'), ({ name }) => name],
@@ -96,7 +124,10 @@ export function reportCsv(facts: Facts, wording: Wording): string {
     [say('csv.report'), `${titleOf(facts, wording)}, ${format.dayRange(range)}`],
     [say('csv.scopeChange'), change?.scopeChange],
     [say('csv.reason'), change?.reason],
-    [say('csv.addedCost'), change?.addedCostCents == null ? null : figure((change.addedCostCents / 100).toFixed(2))],
+    [
+      say('csv.addedCost'),
+      change?.addedCostCents == null ? null : figure((change.addedCostCents / 100).toFixed(2)),
+    ],
     [say('csv.addedDays'), change?.addedDays == null ? null : figure(change.addedDays)],
     [say('csv.disclaimer'), say('disclaimer')],
   ];

@@ -1,5 +1,13 @@
 import { groupBy } from '../../collections';
-import { heading, listItem, paragraph, signatureLine, statBoxes, together, type Stat } from '../../print/blocks';
+import {
+  heading,
+  listItem,
+  paragraph,
+  signatureLine,
+  statBoxes,
+  together,
+  type Stat,
+} from '../../print/blocks';
 import { framedDocument, type Letterhead } from '../../print/frame';
 import { html } from '../../print/html';
 import type { Block } from '../../print/pages';
@@ -36,10 +44,11 @@ function sectionBlocks({ heading: title, lines }: Section): Block[] {
 function statsOf(facts: Facts, { say, format }: Wording): Stat[] {
   const { audience, template, photos, notes, items, crewDays, change } = facts;
   const count = ({ length }: { length: number }) => length > 0 && format.count(length);
-  const punchFigures = template === 'punch' && items.length > 0 && {
-    open: format.count(openItems(facts).length),
-    done: format.count(doneItems(facts).length),
-  };
+  const punchFigures = template === 'punch' &&
+    items.length > 0 && {
+      open: format.count(openItems(facts).length),
+      done: format.count(doneItems(facts).length),
+    };
   const figures = {
     client: {},
     gc: {
@@ -63,7 +72,9 @@ function statsOf(facts: Facts, { say, format }: Wording): Stat[] {
     },
   }[audience];
   const labels: Record<string, string> = say('stat', { returnObjects: true });
-  return Object.entries(figures).flatMap(([name, value]) => (value ? { label: labels[name] ?? name, value } : []));
+  return Object.entries(figures).flatMap(([name, value]) =>
+    value ? { label: labels[name] ?? name, value } : [],
+  );
 }
 
 function crewTable(facts: Facts, { say }: Wording): Block[] {
@@ -78,7 +89,9 @@ function crewTable(facts: Facts, { say }: Wording): Block[] {
         { label: say('crewTable.days'), numeric: true },
         { label: say('crewTable.hours'), numeric: true },
       ],
-      rows: [...groupBy(crewDays, ({ crewId }) => crewId).values()].map((days) => rowOf(days[0]?.name ?? '', days)),
+      rows: [...groupBy(crewDays, ({ crewId }) => crewId).values()].map((days) =>
+        rowOf(days[0]?.name ?? '', days),
+      ),
       total: rowOf(say('crewTable.total'), crewDays),
     }),
   ];
@@ -86,7 +99,9 @@ function crewTable(facts: Facts, { say }: Wording): Block[] {
 
 function approval({ change, job, company }: Facts, { say }: Wording): Block[] {
   if (!change) return [];
-  const choices = html`<p class="choices"><span>${say('approval.accept')}</span> <span>${say('approval.decline')}</span></p>`;
+  const choices = html`<p class="choices">
+    <span>${say('approval.accept')}</span> <span>${say('approval.decline')}</span>
+  </p>`;
   return together([
     heading(say('approval.title')),
     paragraph(say('approval.instruction', { number: change.number })),
@@ -105,7 +120,10 @@ export function reportHtml(
   const { say, format } = wording;
   const { job, range, change, audience, language } = facts;
   const stats = statsOf(facts, wording);
-  const reader = audience === 'gc' || audience === 'inspector' ? say(`preparedFor.${audience}`) : job.clientName && say('preparedFor.name', { name: job.clientName });
+  const reader =
+    audience === 'gc' || audience === 'inspector'
+      ? say(`preparedFor.${audience}`)
+      : job.clientName && say('preparedFor.name', { name: job.clientName });
   const particulars = joined(' · ', reader, job.address, ...job.referenceLines);
 
   const blocks = [

@@ -30,7 +30,13 @@ const SHORTEST_PICTURE = 120;
 
 /** `beside` puts each caption to the right of its picture. */
 const LAYOUTS = {
-  alone: { across: 1, pictureWidth: PAGE.width, captionWidth: PAGE.width, tallestPicture: 340, tallestCaption: Infinity },
+  alone: {
+    across: 1,
+    pictureWidth: PAGE.width,
+    captionWidth: PAGE.width,
+    tallestPicture: 340,
+    tallestCaption: Infinity,
+  },
   beside: { across: 1, pictureWidth: 330, captionWidth: 374, tallestPicture: 248, tallestCaption: 500 },
   two: { across: 2, pictureWidth: 352, captionWidth: 352, tallestPicture: 310, tallestCaption: 400 },
   three: { across: 3, pictureWidth: 229, captionWidth: 229, tallestPicture: 260, tallestCaption: 200 },
@@ -62,7 +68,9 @@ function captionHeight({ title, particulars, remarks }: Figure, layout: FigureLa
 
 function figureHtml({ picture: { dataUri, markup, width, height }, title, particulars, remarks }: Figure) {
   return html`<figure>
-    <div class="picture"><img src="${{ source: dataUri }}" alt="${title}" />${{ source: markupSvg(markup, width, height) }}</div>
+    <div class="picture">
+      <img src="${{ source: dataUri }}" alt="${title}" />${{ source: markupSvg(markup, width, height) }}
+    </div>
     <figcaption>
       <b>${title}</b>
       ${particulars.map((text) => html`<p class="particular">${text}</p>`)}
@@ -74,7 +82,9 @@ function figureHtml({ picture: { dataUri, markup, width, height }, title, partic
 function row(figures: readonly Figure[], layout: FigureLayout): Block {
   const { pictureWidth, tallestPicture } = LAYOUTS[layout];
   const caption = Math.max(...figures.map((figure) => captionHeight(figure, layout)));
-  const atFullWidth = Math.max(...figures.map(({ picture }) => Math.round((pictureWidth * picture.height) / picture.width)));
+  const atFullWidth = Math.max(
+    ...figures.map(({ picture }) => Math.round((pictureWidth * picture.height) / picture.width)),
+  );
   const height = Math.min(atFullWidth, tallestPicture, TALLEST_ROW - caption);
   const sizes = `--width: ${pictureWidth}px; --height: ${height}px; --shape: ${pictureWidth} / ${height}`;
   return {
@@ -96,6 +106,8 @@ function fullWidth(figure: Figure): Block[] {
 export function figureRows(figures: readonly Figure[], layout: FigureLayout): Block[] {
   const { across, tallestCaption } = LAYOUTS[layout];
   return chunksOf(figures, across).flatMap((group) =>
-    group.every((figure) => captionHeight(figure, layout) <= tallestCaption) ? row(group, layout) : group.flatMap(fullWidth),
+    group.every((figure) => captionHeight(figure, layout) <= tallestCaption)
+      ? row(group, layout)
+      : group.flatMap(fullWidth),
   );
 }

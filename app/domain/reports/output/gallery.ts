@@ -13,10 +13,17 @@ function captionOf(photo: PhotoFact, facts: Facts, wording: Wording): Omit<Figur
   const hasItemNumbers = facts.audience === 'gc' || facts.audience === 'inspector';
   const own = provenance ? quoted : (text: string) => text;
   const name = provenance ? say('inspector.photographs', numbered([photo])) : photoNumbers([photo]);
-  const isTradeTag = photo.category === 'other' || (photo.category === 'punch' && facts.audience === 'client');
+  const isTradeTag =
+    photo.category === 'other' || (photo.category === 'punch' && facts.audience === 'client');
 
   return {
-    title: joined(' · ', capitalized(name), area, !isTradeTag && category(photo), facts.change?.evidence.includes(photo) && say('gallery.evidenceTag')),
+    title: joined(
+      ' · ',
+      capitalized(name),
+      area,
+      !isTradeTag && category(photo),
+      facts.change?.evidence.includes(photo) && say('gallery.evidenceTag'),
+    ),
     particulars: provenance
       ? [
           say('gallery.time', { value: when(photo, 'long') }),
@@ -51,7 +58,11 @@ export function galleryOf(facts: Facts, wording: Wording, pictures: ReadonlyMap<
 
   const paired = pairs.flat();
   const leading = [
-    ...group(say('gallery.evidence'), change?.evidence.filter((photo) => !paired.includes(photo)) ?? [], 'two'),
+    ...group(
+      say('gallery.evidence'),
+      change?.evidence.filter((photo) => !paired.includes(photo)) ?? [],
+      'two',
+    ),
     ...pairsByArea(facts).flatMap(({ area, pairs: some }) =>
       group(area ? say('gallery.pairsOf', { area }) : say('client.sideBySide'), some.flat(), 'two'),
     ),

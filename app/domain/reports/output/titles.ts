@@ -11,5 +11,7 @@ export function fileNameOf(facts: Facts, wording: Wording): string {
   const { job, template, audience, range, change } = facts;
   const reader = change ? titleOf(facts, wording) : wording.say(`audience.${audience}`);
   const dates = isOneDay(facts) ? range.end : `${range.start}_${range.end}`;
-  return [job.name, wording.say(`template.${template}`), reader, dates].map((part) => fileNamePart(part, 40)).join(' - ');
+  return [job.name, wording.say(`template.${template}`), reader, dates]
+    .map((part) => fileNamePart(part, 40))
+    .join(' - ');
 }

@@ -9,7 +9,12 @@ const BACKGROUND_KINDS = ['work', 'reading', 'delay'] as const;
 function noteLines(notes: readonly NoteFact[], facts: Facts, { say, day }: Wording) {
   return notes.map((note) => {
     const kind = BACKGROUND_KINDS.find((known) => known === note.kind);
-    const label = joined(', ', kind && say(`note.${kind}`), note.area, !isOneDay(facts) && day(note.day, 'monthDay'));
+    const label = joined(
+      ', ',
+      kind && say(`note.${kind}`),
+      note.area,
+      !isOneDay(facts) && day(note.day, 'monthDay'),
+    );
     return point(label, sentences(note.text));
   });
 }
@@ -32,11 +37,21 @@ const BACKGROUNDS: TemplateWriters = {
     const others = loosePhotos(facts);
     const comparisons = pairsByArea(facts).map(({ area, pairs }) => {
       const lines = pairs.map(([before, after]) =>
-        say('change.compare', { before: before.number, after: after.number, start: when(before, 'monthDay'), end: when(after, 'monthDay') }),
+        say('change.compare', {
+          before: before.number,
+          after: after.number,
+          start: when(before, 'monthDay'),
+          end: when(after, 'monthDay'),
+        }),
       );
       return point(area, sentences(...lines));
     });
-    return [section(say('change.thenAndNow'), [...comparisons, others.length > 0 && say('change.forReference', numbered(others))])];
+    return [
+      section(say('change.thenAndNow'), [
+        ...comparisons,
+        others.length > 0 && say('change.forReference', numbered(others)),
+      ]),
+    ];
   },
 
   punch(facts, { say, day, photoNumbers, numbered }) {
@@ -45,7 +60,11 @@ const BACKGROUNDS: TemplateWriters = {
       section(say('change.punchList', { day: day(facts.range.end, 'long') }), [
         facts.items.length > 0 && say('change.itemsForReference', { count: facts.items.length }),
         ...facts.items.map(({ text, photo, doneOn }) => {
-          const aside = joined('; ', say(doneOn ? 'status.done' : 'status.open').toLowerCase(), photo && photoNumbers([photo]));
+          const aside = joined(
+            '; ',
+            say(doneOn ? 'status.done' : 'status.open').toLowerCase(),
+            photo && photoNumbers([photo]),
+          );
           return point(null, withAside(text, aside));
         }),
         others.length > 0 && say('change.forReference', numbered(others)),
@@ -68,7 +87,9 @@ const BACKGROUNDS: TemplateWriters = {
 
 function terms({ addedCostCents, addedDays }: ChangeFact, { say, format }: Wording): string {
   if (addedCostCents === null && addedDays === null) return say('change.noTerms');
-  const cost = addedCostCents ? say('change.cost', { cost: format.money(addedCostCents) }) : say('change.freeOfCost');
+  const cost = addedCostCents
+    ? say('change.cost', { cost: format.money(addedCostCents) })
+    : say('change.freeOfCost');
   const time = say('change.time', { count: addedDays ?? 0 });
   if (addedDays === null) return sentences(cost, say('change.timeNotStated'));
   return addedCostCents === null ? sentences(time, say('change.costNotStated')) : sentences(cost, time);

@@ -1,7 +1,18 @@
 import { groupBy } from '../../collections';
 import { areasOf, byArea } from '../areas';
 import { point, prose, section } from '../body';
-import { daysOf, doneItems, isOneDay, loosePhotos, notesOfKind, openItems, type Facts, type ItemFact, type NoteFact, type PhotoFact } from '../facts';
+import {
+  daysOf,
+  doneItems,
+  isOneDay,
+  loosePhotos,
+  notesOfKind,
+  openItems,
+  type Facts,
+  type ItemFact,
+  type NoteFact,
+  type PhotoFact,
+} from '../facts';
 import { capitalized, joined, sentences, withAside, type Wording } from '../wording';
 import { highlightsOf, pairsByArea, type TemplateWriters, type Writer } from './voice';
 
@@ -18,7 +29,11 @@ function dayByDay(notes: readonly NoteFact[], { day }: Wording) {
 /** A lone note stands as a sentence. Several make a list. */
 function noteLines(notes: readonly NoteFact[], { day }: Wording, dated = false) {
   return notes.map(({ area, text, day: date }) => {
-    const label = joined(', ', area, dated && (area ? day(date, 'spoken') : capitalized(day(date, 'spoken'))));
+    const label = joined(
+      ', ',
+      area,
+      dated && (area ? day(date, 'spoken') : capitalized(day(date, 'spoken'))),
+    );
     return label || notes.length > 1 ? point(label, sentences(text)) : sentences(text);
   });
 }
@@ -40,7 +55,9 @@ function tourOf(photos: readonly PhotoFact[], { say, photoNumbers, numbered }: W
 
 function tourByArea(photos: readonly PhotoFact[], wording: Wording) {
   if (areasOf(photos).length === 0) return [photos.some(({ note }) => note) && tourOf(photos, wording)];
-  return byArea(photos).map(([area, group]) => point(area ?? wording.say('client.otherPhotos'), tourOf(group, wording)));
+  return byArea(photos).map(([area, group]) =>
+    point(area ?? wording.say('client.otherPhotos'), tourOf(group, wording)),
+  );
 }
 
 function needs(notes: readonly NoteFact[], wording: Wording) {
@@ -58,9 +75,15 @@ function workAndPhotos(facts: Facts, wording: Wording) {
     ...areas.map(([area, notes]) => {
       const photos = facts.photos.filter((photo) => photo.area === area);
       const tour = tourOf(photos, wording);
-      return section(area, [...workLines(notes), photos.some(({ note }) => note) ? say('client.inPhotos', { tour }) : tour]);
+      return section(area, [
+        ...workLines(notes),
+        photos.some(({ note }) => note) ? say('client.inPhotos', { tour }) : tour,
+      ]);
     }),
-    section(say(elsewhere.length < facts.photos.length ? 'client.morePhotos' : 'client.photos'), tourByArea(elsewhere, wording)),
+    section(
+      say(elsewhere.length < facts.photos.length ? 'client.morePhotos' : 'client.photos'),
+      tourByArea(elsewhere, wording),
+    ),
   ];
 }
 
@@ -80,11 +103,21 @@ const TEMPLATES: TemplateWriters = {
           photos.length > 0 && say('client.photosFollow', counted(photos)),
         ),
       ),
-      needs(asked.filter((note) => note.day === lastDay), wording),
+      needs(
+        asked.filter((note) => note.day === lastDay),
+        wording,
+      ),
       ...workAndPhotos(facts, wording),
       section(say('client.deliveries'), noteLines(notesOfKind(facts, 'delivery'), wording, dated)),
       section(say('client.delays'), noteLines(notesOfKind(facts, 'delay'), wording, dated)),
-      section(say('client.earlierNeeds'), noteLines(asked.filter((note) => note.day !== lastDay), wording, true)),
+      section(
+        say('client.earlierNeeds'),
+        noteLines(
+          asked.filter((note) => note.day !== lastDay),
+          wording,
+          true,
+        ),
+      ),
       section(
         oldPlanDay ? say('client.oldPlan', { day: day(oldPlanDay, 'spoken') }) : say('client.next'),
         noteLines(plans, wording),
@@ -98,7 +131,12 @@ const TEMPLATES: TemplateWriters = {
     const { say, when, counted } = wording;
     const { pairs, photos } = facts;
     const comparison = ([before, after]: Facts['pairs'][number]) => {
-      const values = { before: before.number, after: after.number, start: when(before, 'spoken'), end: when(after, 'spoken') };
+      const values = {
+        before: before.number,
+        after: after.number,
+        start: when(before, 'spoken'),
+        end: when(after, 'spoken'),
+      };
       return sentences(
         say('client.pair', { ...values, context: before.day === after.day ? undefined : 'span' }),
         after.category === 'progress' && say('client.partway', values),
@@ -109,7 +147,10 @@ const TEMPLATES: TemplateWriters = {
       prose(
         pairs.length > 0
           ? say('client.pairs', counted(pairs))
-          : sentences(say('client.noPairs'), photos.length > 0 && say('client.photosFollow', counted(photos))),
+          : sentences(
+              say('client.noPairs'),
+              photos.length > 0 && say('client.photosFollow', counted(photos)),
+            ),
       ),
       ...pairsByArea(facts).map(({ area, pairs: group, work }) =>
         section(area ?? say('client.sideBySide'), [

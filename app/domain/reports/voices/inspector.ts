@@ -1,7 +1,17 @@
 import { groupBy } from '../../collections';
 import { areasOf, byArea } from '../areas';
 import { point, prose, section } from '../body';
-import { daysOf, doneItems, isOneDay, loosePhotos, openItems, type Facts, type NoteFact, type PhotoFact, type Provenance } from '../facts';
+import {
+  daysOf,
+  doneItems,
+  isOneDay,
+  loosePhotos,
+  openItems,
+  type Facts,
+  type NoteFact,
+  type PhotoFact,
+  type Provenance,
+} from '../facts';
 import { capitalized, joined, quoted, sentences, type Wording } from '../wording';
 import { pairsByArea, type TemplateWriters, type Writer } from './voice';
 
@@ -22,7 +32,9 @@ function photoLines(photos: readonly PhotoFact[], facts: Facts, wording: Wording
   const { say, when, category, numbered } = wording;
   const label = (some: readonly PhotoFact[]) => capitalized(say('inspector.photographs', numbered(some)));
   if (facts.photos.length > MOST_PHOTOS_LISTED)
-    return [photos.length > 0 && point(label(photos), say('inspector.seeCaptions', { count: photos.length }))];
+    return [
+      photos.length > 0 && point(label(photos), say('inspector.seeCaptions', { count: photos.length })),
+    ];
   return photos.map((photo) => {
     const { area, note, provenance } = photo;
     const particulars = sentences(
@@ -40,7 +52,12 @@ function entryLines(notes: readonly NoteFact[], { say, day }: Wording, dated: bo
   return ENTRY_KINDS.flatMap((kind) =>
     notes
       .filter((note) => note.kind === kind)
-      .map((note) => point(joined(', ', say(`note.${kind}`), dated ? day(note.day, 'long') : note.area), quoted(note.text))),
+      .map((note) =>
+        point(
+          joined(', ', say(`note.${kind}`), dated ? day(note.day, 'long') : note.area),
+          quoted(note.text),
+        ),
+      ),
   );
 }
 
@@ -86,14 +103,20 @@ const TEMPLATES: TemplateWriters = {
     return [
       prose(facts.photos.length > 0 && say('inspector.pairing', counted(facts.pairs))),
       ...pairsByArea(facts).map(({ area, pairs, work }) =>
-        section(area ?? say('noArea'), [...photoLines(pairs.flat(), facts, wording, true), ...entryLines(work, wording, true)]),
+        section(area ?? say('noArea'), [
+          ...photoLines(pairs.flat(), facts, wording, true),
+          ...entryLines(work, wording, true),
+        ]),
       ),
       section(say('inspector.unpaired'), photoLines(loosePhotos(facts), facts, wording, true)),
     ];
   },
 
   punch: (facts, wording) => [
-    prose(facts.items.length > 0 && wording.say('inspector.itemStatus', { day: wording.day(facts.range.end, 'long') })),
+    prose(
+      facts.items.length > 0 &&
+        wording.say('inspector.itemStatus', { day: wording.day(facts.range.end, 'long') }),
+    ),
     ...itemSections(facts, wording),
     section(wording.say('inspector.photoList'), photoLines(facts.photos, facts, wording, true)),
   ],
@@ -117,12 +140,18 @@ function opening({ company, job, range, photos, notes, items }: Facts, wording: 
   const about = (key: 'imported' | 'unlocated' | 'undated', isSo: (photo: PhotoFact) => boolean) =>
     photos.some(isSo) && say(`inspector.${key}`, numbered(photos.filter(isSo)));
   const imported = about('imported', ({ provenance }) => provenance?.source === 'sifter');
-  const site = joined(' ', joined(', ', job.name, job.address), job.referenceLines.length > 0 && `(${job.referenceLines.join('; ')})`);
+  const site = joined(
+    ' ',
+    joined(', ', job.name, job.address),
+    job.referenceLines.length > 0 && `(${job.referenceLines.join('; ')})`,
+  );
   return prose(
     sentences(
       say('inspector.keptBy', { company: company.name, site }),
       say('inspector.dates', dates(range, 'long')),
-      holdings.length > 0 ? say('inspector.holds', { holdings: list(holdings) }) : say('inspector.holdsNothing'),
+      holdings.length > 0
+        ? say('inspector.holds', { holdings: list(holdings) })
+        : say('inspector.holdsNothing'),
       imported || (photos.length > 0 && say('inspector.allFromCamera', { count: photos.length })),
       about('unlocated', ({ provenance }) => !provenance?.place),
       about('undated', ({ isFileDate }) => isFileDate),
@@ -140,5 +169,9 @@ export const writeForInspector: Writer = (facts, wording) => {
     photos.length > 0 && say('inspector.method'),
     markedUp.length > 0 && say('inspector.markedUp', numbered(markedUp)),
   );
-  return [opening(facts, wording), ...TEMPLATES[facts.template](facts, wording), section(say('inspector.about'), [method])];
+  return [
+    opening(facts, wording),
+    ...TEMPLATES[facts.template](facts, wording),
+    section(say('inspector.about'), [method]),
+  ];
 };

@@ -13,7 +13,9 @@ export function pairsByArea({ pairs, notes }: Facts) {
   const unplaced = new Set(notes);
   return byArea(pairs.map((pair) => ({ area: pair[1].area ?? pair[0].area, pair }))).map(([area, group]) => {
     const photos = group.flatMap(({ pair }) => pair);
-    const work = notes.filter((note) => photos.some((photo) => photo.area === note.area) && unplaced.delete(note));
+    const work = notes.filter(
+      (note) => photos.some((photo) => photo.area === note.area) && unplaced.delete(note),
+    );
     return { area, pairs: group.map(({ pair }) => pair), work };
   });
 }
