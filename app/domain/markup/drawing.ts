@@ -1,6 +1,7 @@
+import type { PictureSize } from '../photos/pictureSize';
 import type { MarkupColor, MarkupShape } from '../records/markup';
 import { layOutLabel } from './labels';
-import { strokePath, type Size } from './strokes';
+import { strokePath } from './strokes';
 
 export const INKS: Record<MarkupColor, { color: string; textColor: string }> = {
   red: { color: '#DC2626', textColor: '#FFFFFF' },
@@ -15,13 +16,13 @@ export const coatsOf = (colour: MarkupColor) => [
 ];
 
 /** Marks are laid out on a sheet of the picture's shape, 1,000 units long, so they look alike at any size. */
-export function sheetOf({ width, height }: Size): Size {
+export function sheetOf({ width, height }: PictureSize): PictureSize {
   const scale = 1000 / Math.max(width, height);
   return { width: width * scale, height: height * scale };
 }
 
 /** What the editor, the thumbnails and the reports all draw: the strokes, then the labels above them. */
-export function drawingOf(shapes: readonly MarkupShape[], picture: Size) {
+export function drawingOf(shapes: readonly MarkupShape[], picture: PictureSize) {
   const sheet = sheetOf(picture);
   return {
     viewBox: `0 0 ${sheet.width} ${sheet.height}`,

@@ -1,6 +1,6 @@
 import { sumOf } from '../collections';
+import type { PictureSize } from '../photos/pictureSize';
 import type { MarkupPoint } from '../records/markup';
-import type { Size } from './strokes';
 
 const FONT_SIZE = 38;
 /** In ems. */
@@ -34,7 +34,7 @@ function wrap(text: string): string[] {
 }
 
 /** A box of text centered on a point. It moves, or shrinks, only as far as it must to stay in the picture. */
-export function layOutLabel(text: string, center: MarkupPoint, sheet: Size) {
+export function layOutLabel(text: string, center: MarkupPoint, sheet: PictureSize) {
   const lines = wrap(text);
   const emsWide = Math.max(...lines.map(widthOf)) + 2 * PADDING;
   const emsHigh = lines.length * LINE_HEIGHT + PADDING;

@@ -1,14 +1,13 @@
+import type { PictureSize } from '../photos/pictureSize';
 import type { MarkupPoint, MarkupShape } from '../records/markup';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 const ARROW_HEAD = { length: 44, angle: Math.PI / 6.5 };
 
 /** SVG path data for a pen line, arrow or rectangle. A worklet, so that a line follows the finger off the JavaScript thread. */
-export function strokePath({ type, points }: Pick<MarkupShape, 'type' | 'points'>, sheet: Size): string {
+export function strokePath(
+  { type, points }: Pick<MarkupShape, 'type' | 'points'>,
+  sheet: PictureSize,
+): string {
   'worklet';
   const onSheet = points.map(({ x, y }) => ({ x: x * sheet.width, y: y * sheet.height }));
   const [from, to] = [onSheet[0], onSheet[onSheet.length - 1]];
@@ -16,8 +15,8 @@ export function strokePath({ type, points }: Pick<MarkupShape, 'type' | 'points'
   const through = (corners: MarkupPoint[]) =>
     `M${corners.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
-  // The first point comes twice so that a tap leaves a dot.
-  if (type === 'pen') return through([from, ...onSheet]);
+  // Skia draws nothing for a line of no length, and a tap should leave a dot.
+  if (type === 'pen') return through([{ x: from.x - 0.1, y: from.y }, ...onSheet]);
   if (type === 'rectangle') return `${through([from, { x: to.x, y: from.y }, to, { x: from.x, y: to.y }])}Z`;
 
   const backward = Math.atan2(from.y - to.y, from.x - to.x);

@@ -1,7 +1,6 @@
+import { html } from '../print/html';
 import type { MarkupShape } from '../records/markup';
 import { drawingOf } from './drawing';
-
-const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 /** The marks as an inline SVG element, to lay over the picture's box. Empty when there are none. */
 export function markupSvg(shapes: readonly MarkupShape[], width: number, height: number): string {
@@ -17,7 +16,7 @@ export function markupSvg(shapes: readonly MarkupShape[], width: number, height:
       `<rect x="${box.x}" y="${box.y}" width="${box.width}" height="${box.height}" rx="${box.rx}" fill="${color}"/>`,
       ...lines.map(
         ({ text, x, y }) =>
-          `<text x="${x}" y="${y}" font-size="${fontSize}" fill="${textColor}">${escaped(text)}</text>`,
+          `<text x="${x}" y="${y}" font-size="${fontSize}" fill="${textColor}">${html`${text}`.source}</text>`,
       ),
     ]),
     '</svg>',

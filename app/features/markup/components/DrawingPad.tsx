@@ -1,0 +1,1 @@
+export { SkiaPad as DrawingPad } from './SkiaPad';
