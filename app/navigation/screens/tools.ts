@@ -1,4 +1,6 @@
+import { MarkupScreen } from '@/features/markup/MarkupScreen';
+import { SifterScreen } from '@/features/sifter/SifterScreen';
 import type { ScreensOf } from '@/types/routes';
 import type { ToolRoutes } from '@/types/routes/tools';
 
-export const toolScreens: Partial<ScreensOf<ToolRoutes>> = {};
+export const toolScreens: ScreensOf<ToolRoutes> = { Markup: MarkupScreen, Sifter: SifterScreen };
