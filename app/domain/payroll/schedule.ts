@@ -84,3 +84,8 @@ export function rulesDuring(history: RuleHistory, { start, end }: DayRange): Rul
   const later = history.filter(({ effectiveFrom }) => effectiveFrom > start && effectiveFrom <= end);
   return [rulesOn(history, start), ...later];
 }
+
+export function nearestDayIn({ start, end }: DayRange, day: Day): Day {
+  if (day < start) return start;
+  return day > end ? end : day;
+}

@@ -1,6 +1,6 @@
 import { addDays, type Day, type DayRange } from '../calendar';
 import { groupBy, sumOf } from '../collections';
-import type { Figures, HourKind, PayRate } from '../records/pay';
+import { HOUR_KINDS, type Figures, type HourKind, type PayRate } from '../records/pay';
 import { estimateGrossPay } from './grossPay';
 import { createRunningRounder } from './hours';
 import { classifyMinutes, type ClassifiedTime } from './overtime';
@@ -43,6 +43,11 @@ export function byKind<Value>(valueOf: (kind: HourKind) => Value): Record<HourKi
 
 export function allKinds({ regular, overtime, doubleTime }: Record<HourKind, number>): number {
   return regular + overtime + doubleTime;
+}
+
+/** The kinds of hours that get a column. */
+export function kindsIn({ hasDoubleTime }: Timesheet): HourKind[] {
+  return HOUR_KINDS.filter((kind) => hasDoubleTime || kind !== 'doubleTime');
 }
 
 export function sumFigures(parts: readonly Figures[]): Figures {

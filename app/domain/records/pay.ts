@@ -29,6 +29,12 @@ export const DEFAULT_RULES: Omit<PayRules, 'payPeriodAnchor'> = {
   overnight: 'split',
 };
 
+export const RULE_RANGES = {
+  dailyHours: { min: 1, max: 24 },
+  weeklyHours: { min: 1, max: 7 * 24 },
+  breakMinutes: { min: 0, max: 24 * 60 },
+};
+
 export interface PayRate {
   crewId: string;
   effectiveFrom: Day;

@@ -1,1 +1,173 @@
-export const payroll = {};
+export const payroll = {
+  title: 'Export payroll',
+  export: 'Export',
+  exported: 'Exported. A copy is kept here.',
+  changedMeanwhile: 'The timesheet just changed. Look it over, then export again.',
+  formatLabel: 'Format',
+  publishedLayout: 'Made to the published layout. Check the totals after you import it.',
+  format: {
+    csv: { name: 'Payroll CSV', about: 'A row for each person, day and job' },
+    totals: {
+      name: 'Totals sheet',
+      about: 'A row for each person, to key into QuickBooks Online, Square or Patriot',
+    },
+    timecards: { name: 'PDF timecards', about: 'A page for each person, with edits and signature lines' },
+    gusto: {
+      name: 'Gusto',
+      where:
+        'Gusto matches people by first and last name. Check each one against your list of people in Gusto. An ID is needed only when two people share a name.',
+      importing: 'Upload the file while running payroll in Gusto. A second import replaces the first.',
+      fields: { firstName: 'First name', lastName: 'Last name', workerId: 'Gusto employee ID (optional)' },
+    },
+    adpRun: {
+      name: 'ADP RUN',
+      where:
+        "The company code is on your RUN account, and each employee ID is in that person's profile. The other codes are in your Earnings Codes report.",
+      importing: 'Switch on Time Sheet Import in RUN before the first import.',
+      fields: {
+        companyCode: 'Company code (IID)',
+        overtime: 'Overtime earnings code',
+        doubleTime: 'Double time earnings code',
+        workerId: 'Employee ID',
+      },
+    },
+    adpWorkforceNow: {
+      name: 'ADP Workforce Now',
+      where:
+        'The company code and each file number are on your ADP pay statements. Ask ADP if you do not know your double time code.',
+      importing: "Keep the file's name as it is. ADP looks for that exact name.",
+      fields: { companyCode: 'Company code', doubleTime: 'Double time hours code', workerId: 'File number' },
+    },
+    paychexFlex: {
+      name: 'Paychex Flex',
+      where:
+        'The client ID, worker IDs and pay component names are on your Paychex payroll reports. Copy the names exactly, capitals included.',
+      importing:
+        'Ask Paychex to switch on payroll import. Import the file once: a second import adds to the first.',
+      fields: {
+        companyCode: 'Client ID',
+        regular: 'Regular pay component',
+        overtime: 'Overtime pay component',
+        doubleTime: 'Double time pay component',
+        workerId: 'Worker ID',
+      },
+    },
+    quickBooksDesktop: {
+      name: 'QuickBooks Desktop',
+      where:
+        'Copy these exactly from the Payroll Item List and the Employee Center. A name that is spelled differently makes a new person in QuickBooks.',
+      importing: 'Import it once, as an IIF file: a second import duplicates the time.',
+      fields: {
+        regular: 'Regular payroll item',
+        overtime: 'Overtime payroll item',
+        doubleTime: 'Double time payroll item',
+        listedName: 'Name in QuickBooks',
+      },
+    },
+  },
+  setup: {
+    subtitle: 'Codes, IDs and names',
+    open: 'Set up {{provider}}',
+    needed: '{{provider}} needs a few details first. You enter them once.',
+    needsDoubleTime: 'This period has double time, so {{provider}} needs your code for it.',
+    company: 'Your company',
+    doubleTimeHint: 'Needed only if you pay double time.',
+    check: 'Check this',
+    save: 'Confirm and save',
+    fault: {
+      digits: 'Use digits only.',
+      lettersAndDigits: 'Use letters and digits only.',
+      code: "Use no accents, and don't start with =, +, - or @.",
+      tooLong: 'Use at most {{longest}} characters.',
+      tooShort: 'Use at least {{shortest}} characters.',
+      sameId: 'Someone else has this ID.',
+      sameName: 'Someone else has this name.',
+      namesake: 'Two people share this name, so each needs an ID.',
+    },
+  },
+  review: {
+    title_one: '{{count}} thing to look at first',
+    title_other: '{{count}} things to look at first',
+    more_one: '{{count}} more shows as you clear these.',
+    more_other: '{{count}} more show as you clear these.',
+    passAll_one: 'Pass it and continue',
+    passAll_other: 'Pass all {{count}} and continue',
+    passed_one: 'You passed {{count}} thing in the review.',
+    passed_other: 'You passed {{count}} things in the review.',
+    again: 'Review again',
+    open: {
+      title: '{{name}} is still on the clock',
+      detail: '{{span}}, at {{job}}. An open entry is left out of the export.',
+      fix: 'Set clock-out',
+      pass: 'Leave it out',
+    },
+    long: {
+      title: '{{name}} has a shift of {{hours}} hours',
+      detail: '{{span}}, at {{job}}. Was a clock-out forgotten?',
+      fix: 'Edit entry',
+      pass: "It's right",
+    },
+    gap: {
+      title: '{{name}} has {{minutes}} min between jobs',
+      detail:
+        '{{span}}, from {{earlierJob}} to {{job}}. If that was paid travel, start the later entry earlier.',
+      fix: 'Edit entry',
+      pass: "It's right",
+    },
+    unknownWorker: {
+      title: '{{name}} is not set up for {{provider}}',
+      detail: 'Without a payroll ID or name, their {{hours}} hours cannot go in the file.',
+      fix: 'Add it',
+      pass: 'Leave them out',
+    },
+    accentedName: {
+      title: '{{name}} has special letters in their name',
+      detail: '{{provider}} may misread them and make a new person. Spell it without accents in both places.',
+      fix: 'Edit name',
+      pass: 'Keep it',
+    },
+  },
+  summary: {
+    included_one: 'In this file: {{count}} person',
+    included_other: 'In this file: {{count}} people',
+    empty: 'No hours to export',
+    emptyMessage: 'Only finished entries go in a file. Go back to pick another pay period.',
+    leftOut: 'Left out of this file',
+    notOnPayroll: 'Not on payroll',
+    unknownWorker: 'No payroll ID or name',
+    overlap: "Some of these days were already exported with {{days}}. Take care that they aren't paid twice.",
+  },
+  rules: {
+    title: 'Are these your pay rules?',
+    message: 'The hours are worked out by them. You are asked only this once.',
+    confirm: 'Yes, export',
+    change: 'Change the rules',
+  },
+  again: {
+    title: '{{provider}} adds imports together',
+    message:
+      'These days were exported on {{when}}. If you imported that file, delete its hours in {{provider}} first, or they will be paid twice.',
+    confirm: 'Export again',
+  },
+  status: { exported: 'Exported', changed: 'Changed since it was exported' },
+  kept: {
+    title: 'Payroll exports',
+    forPeriod: 'Share an earlier export again',
+    empty: 'No payroll exports yet',
+    emptyMessage: 'Each file you export from the Timesheet is kept here, to share again.',
+    outOfDate: 'Out of date',
+    missing: 'This file is no longer on the phone',
+    missingMessage: 'Export that pay period again from the Timesheet.',
+  },
+  timecard: {
+    title: 'Timecard',
+    date: 'Date',
+    punches: 'Job and punches',
+    total: 'Total',
+    corrections: 'Corrections',
+    change: 'Change',
+    statement: 'By signing, I agree that this timecard shows the hours I worked and the breaks I took.',
+    worker: 'Signature of {{name}}',
+    supervisor: "Supervisor's signature",
+  },
+};

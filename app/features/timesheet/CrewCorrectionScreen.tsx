@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ChoiceChips } from '@/components/Chip';
+import { DateField } from '@/components/DateField';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import { useCompany } from '@/context/CompanyContext';
+import { findJob } from '@/database/jobs';
+import { spanOn, type ClockTime } from '@/domain/payroll/shifts';
+import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
+import { useLastLoaded } from '@/hooks/useLastLoaded';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { tell } from '@/store/dialogs';
+import { useJobChoice } from '@/store/jobChoice';
+import type { ScreenProps } from '@/types/routes';
+import { ClockField } from './components/ClockField';
+import { canTake, CrewTicks } from './components/CrewTicks';
+import { JobField } from './components/JobField';
+import { ReasonField, useReasonForm } from './components/ReasonField';
+import { correctCrew, listCrewOnDay, type CrewFix } from './services/crewCorrections';
+import { TIME_TABLES } from './services/periods';
+import { usePayWording } from './usePayWording';
+
+const KINDS = ['shift', 'break', 'clockOut'] as const;
+
+const between = (from: string, until: string): Record<'from' | 'until', ClockTime> => ({
+  from: { time: from, repeat: false },
+  until: { time: until, repeat: false },
+});
+const WORKDAY = between('07:00', '15:30');
+const USUAL_TIMES = { shift: WORKDAY, break: between('12:00', '12:30'), clockOut: WORKDAY };
+
+/** A missed shift, break or clock-out, for one person or for everyone ticked. */
+export function CrewCorrectionScreen({ route, navigation }: ScreenProps<'CrewCorrection'>) {
+  const { t } = useTranslation();
+  const words = usePayWording();
+  const format = useFormat();
+  const { timeZone } = useCompany();
+  const [kind, setKind] = useState<CrewFix['kind']>('shift');
+  const [day, setDay] = useState(route.params.day);
+  const [times, setTimes] = useState(USUAL_TIMES);
+  const [jobId, setJobId] = useState(route.params.jobId ?? useJobChoice.getState().lastUsedJobId ?? '');
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const { control, handleSubmit, formState } = useReasonForm();
+  const job = useLiveQuery(['job'], findJob, jobId);
+  const crew = useLastLoaded(useLiveQuery(TIME_TABLES, listCrewOnDay, day))?.filter(canTake(kind));
+  const allowLeaving = useUnsavedGuard(formState.isDirty || ticked.size > 0);
+
+  const { from, until } = times[kind];
+  const endDay = kind === 'clockOut' ? day : spanOn(day, from, until, timeZone).endDay;
+  const setTime = (end: 'from' | 'until') => (time: ClockTime) =>
+    setTimes({ ...times, [kind]: { ...times[kind], [end]: time } });
+
+  const save = useAction(
+    handleSubmit(async ({ reason }) => {
+      const refusal = { tone: 'wait', title: t('timesheet.fault.title') } as const;
+      const crewIds = (crew ?? []).map(({ person }) => person.id).filter((id) => ticked.has(id));
+      const fix = kind === 'shift' ? job && { kind, day, from, until, job } : { kind, day, from, until };
+      if (!fix) return void tell({ ...refusal, message: t('timesheet.fix.needsJob') });
+      if (crewIds.length === 0) return void tell({ ...refusal, message: t('timesheet.fix.needsPeople') });
+
+      const result = await correctCrew(crewIds, fix, reason);
+      if (!result.ok) {
+        const details = result.refusal.faults.map(({ name, fault }) =>
+          t('common.labeledValue', {
+            label: name,
+            value: fault.kind === 'noEntry' ? t('timesheet.fault.noEntry') : words.fault(fault),
+          }),
+        );
+        return void tell({ ...refusal, message: t('timesheet.fix.refused'), details });
+      }
+      showToast(t(`timesheet.fix.${kind}.done`, { count: crewIds.length }));
+      allowLeaving();
+      navigation.goBack();
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('timesheet.fix.title')}
+      footer={<Button label={t(`timesheet.fix.${kind}.save`)} busy={save.busy} onPress={save.run} />}
+    >
+      <ChoiceChips
+        label={t('timesheet.fix.what')}
+        options={KINDS.map((value) => ({ value, label: t(`timesheet.fix.${value}.name`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      {kind === 'shift' && (
+        <JobField job={job} hint={t('timesheet.edit.uncheckedHint')} onChange={({ id }) => setJobId(id)} />
+      )}
+      <DateField label={t('timesheet.fix.day')} value={day} latest={useToday()} onChange={setDay} />
+      <View className="flex-row gap-3">
+        {kind !== 'clockOut' && (
+          <ClockField
+            label={t(`timesheet.fix.${kind}.from`)}
+            day={day}
+            timeZone={timeZone}
+            value={from}
+            onChange={setTime('from')}
+          />
+        )}
+        <ClockField
+          label={t(`timesheet.fix.${kind}.until`)}
+          day={endDay}
+          timeZone={timeZone}
+          value={until}
+          onChange={setTime('until')}
+        />
+      </View>
+      {endDay !== day && (
+        <Notice icon="moon" message={t('timesheet.fix.endsNextDay', { day: format.day(endDay, 'spoken') })} />
+      )}
+      {crew && <CrewTicks crew={crew} day={day} ticked={ticked} onChange={setTicked} />}
+      <ReasonField control={control} />
+    </Screen>
+  );
+}

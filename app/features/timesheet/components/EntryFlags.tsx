@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill } from '@/components/Pill';
+import { isLongShift } from '@/domain/payroll/shifts';
+import type { CardEntry } from '@/domain/payroll/timecards';
+
+const TONES = { voided: 'stop', open: 'go', long: 'wait', edited: 'accent', unchecked: 'neutral' } as const;
+
+export function flagsOf(entry: CardEntry): (keyof typeof TONES)[] {
+  if (entry.voidedAt !== null) return ['voided'];
+  const flags = [
+    entry.clockOut === null && 'open',
+    isLongShift(entry) && 'long',
+    entry.editedReason !== null && 'edited',
+    !entry.locationChecked && 'unchecked',
+  ] as const;
+  return flags.filter((flag) => flag !== false);
+}
+
+export function EntryFlags({ entry }: { entry: CardEntry }) {
+  const { t } = useTranslation();
+  const flags = flagsOf(entry);
+  if (flags.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {flags.map((flag) => (
+        <Pill key={flag} tone={TONES[flag]} label={t(`timesheet.flag.${flag}`)} />
+      ))}
+    </View>
+  );
+}
