@@ -1,6 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import { Platform } from 'react-native';
 import { createLock } from '@/domain/lock';
+import { pause } from '@/domain/pause';
 
 /** iOS raises its greatest zoom to this power, where the others multiply theirs by it. */
 export const ZOOM_STEPS = Platform.OS === 'ios' ? [0, 0.1, 0.2, 0.3, 0.4] : [0, 0.25, 0.4, 0.6, 0.8];
@@ -14,7 +15,6 @@ const MOST_BEATS = 300;
 
 class CameraStalled extends Error {}
 
-const nextBeat = () => new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), BEAT_MS));
 const isNotReady = (error: unknown) => (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
 
 /** Takes pictures in turn, as iOS refuses a second while one is pending. Early ones wait for the camera to start. */
@@ -26,7 +26,7 @@ export function createCaptureQueue() {
   async function capture(): Promise<string> {
     let taking: Promise<{ uri: string }> | undefined;
     for (let beat = 0; beat < MOST_BEATS; beat++) {
-      const waiting = nextBeat();
+      const waiting = pause(BEAT_MS);
       try {
         taking ??= camera?.takePictureAsync({ ...PICTURE });
         const picture = await Promise.race([taking ?? waiting, waiting]);

@@ -1,43 +1,15 @@
 import type { Files } from './files.types';
+import { underHandle, unlessMissing } from './folders/browserHandles';
 
-async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of ['files', ...names]) folder = await folder.getDirectoryHandle(name, { create });
-  return folder;
-}
-
-async function locate(path: string, create = false) {
-  const names = path.split('/');
-  const name = names.pop() ?? '';
-  return { folder: await folderAt(names, create), name };
-}
-
-async function read(path: string): Promise<File> {
-  const { folder, name } = await locate(path);
-  return (await folder.getFileHandle(name)).getFile();
-}
-
-async function write(path: string, content: FileSystemWriteChunkType): Promise<void> {
-  const { folder, name } = await locate(path, true);
-  const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-  await stream.write(content);
-  await stream.close();
-}
+const { read, write, list, remove } = underHandle(async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true }),
+);
 
 // Sources are blob: and data: URIs, so this never reaches the network.
 const openSource = async (sourceUri: string) => (await fetch(sourceUri)).blob();
 
 async function copyIn(sourceUri: string, path: string): Promise<void> {
   await write(path, await openSource(sourceUri));
-}
-
-async function unlessMissing<Value>(work: () => Promise<Value>): Promise<Value | null> {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-    throw error;
-  }
 }
 
 export const files: Files = {
@@ -58,17 +30,9 @@ export const files: Files = {
     URL.revokeObjectURL(sourceUri);
   },
   // A browser's file stays empty until its first write is whole, so an empty one is not there yet.
-  sizeOf: async (path) => (await unlessMissing(() => read(path)))?.size || null,
-  async list(path) {
-    const folder = await unlessMissing(() => folderAt(path.split('/')));
-    return folder ? Array.fromAsync(folder.keys()) : [];
-  },
-  async remove(path) {
-    await unlessMissing(async () => {
-      const { folder, name } = await locate(path);
-      await folder.removeEntry(name, { recursive: true });
-    });
-  },
+  sizeOf: async (path) => (await unlessMissing(read(path)))?.size || null,
+  list,
+  remove,
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

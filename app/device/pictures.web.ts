@@ -5,7 +5,7 @@ import type { Pictures, ResizeOptions } from './pictures.types';
 const decoding = createLock();
 
 async function resize(sourceUri: string, { longSide, quality, format }: ResizeOptions) {
-  // Sources are blob: and data: URIs, so this never reaches the network.
+  // A blob: URI, so this never reaches the network.
   const source = await createImageBitmap(await (await fetch(sourceUri)).blob());
   try {
     const { width, height } = shrunkTo(source, longSide);

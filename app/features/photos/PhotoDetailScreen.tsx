@@ -44,7 +44,8 @@ function PhotoDetail({ photo, job, navigation, ...neighbors }: PhotoDetailProps)
   const words = usePhotoWords(photo);
   const afterSaving = useAction(async (goOn: () => void) => (await words.save()) && goOn());
   const label = (labels: PhotoLabels) => labelPhotos([photo.id], labels).catch(showFailure);
-  const openMarkup = () => afterSaving.run(() => navigation.navigate('Markup', { photoId: photo.id }));
+  const openIn = (screen: 'Markup' | 'PhotoZoom') =>
+    afterSaving.run(() => navigation.navigate(screen, { photoId: photo.id }));
 
   return (
     <Screen
@@ -68,8 +69,8 @@ function PhotoDetail({ photo, job, navigation, ...neighbors }: PhotoDetailProps)
             jobId={job.id}
             photoIds={[photo.id]}
             takenNear={hasLocation(photo) ? photo : null}
-            leading={[{ icon: 'brush-outline', label: t('photos.markup'), onPress: openMarkup }]}
-            onDeleted={navigation.goBack}
+            leading={[{ icon: 'brush-outline', label: t('photos.markup'), onPress: () => openIn('Markup') }]}
+            onDeleting={navigation.goBack}
           />
         )
       }
@@ -77,6 +78,7 @@ function PhotoDetail({ photo, job, navigation, ...neighbors }: PhotoDetailProps)
       <PhotoStage
         photo={photo}
         {...neighbors}
+        onEnlarge={() => openIn('PhotoZoom')}
         onShow={(photoId) => afterSaving.run(() => navigation.setParams({ photoId }))}
       />
       <Labeled label={t('photos.category')} hint={t('photos.reachesReports')}>

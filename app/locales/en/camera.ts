@@ -7,8 +7,6 @@ export const camera = {
   locating: 'finding your location',
   locatingWithin: 'finding your location (±{{accuracy}})',
   flash: { off: 'Flash off', auto: 'Flash auto', on: 'Flash on', autoCaption: 'Auto' },
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   saving: 'Saving photo {{count, count}}',
   saved_one: '{{count}} photo saved',
   saved_other: '{{count, count}} photos saved',

@@ -9,8 +9,6 @@ export const camera: typeof english = {
   locating: 'buscando tu ubicación',
   locatingWithin: 'buscando tu ubicación (±{{accuracy}})',
   flash: { off: 'Flash apagado', auto: 'Flash automático', on: 'Flash encendido', autoCaption: 'Auto' },
-  zoomIn: 'Acercar',
-  zoomOut: 'Alejar',
   saving: 'Guardando foto {{count, count}}',
   saved_one: '{{count}} foto guardada',
   saved_other: '{{count, count}} fotos guardadas',

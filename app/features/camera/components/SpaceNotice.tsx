@@ -1,29 +1,25 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { Notice } from '@/components/Notice';
-import { retryWaitingShots, useWaitingForSpace } from '../services/saveShot';
+import { tell } from '@/store/dialogs';
+import { useShotsWaitingForSpace } from '../services/saveShot';
 
-/** Shows while shots wait for space, and tries them again when the user comes back from making some. */
+/** Shows while shots wait for space. It follows a user who leaves Camera, as closing the app would lose them. */
 export function SpaceNotice() {
   const { t } = useTranslation();
-  const count = useWaitingForSpace(({ shots }) => shots.length);
+  const count = useShotsWaitingForSpace();
+  const isUnseen = !useIsFocused() && count > 0;
+  const words = {
+    tone: 'stop',
+    title: t('common.failure.fullTitle'),
+    message: t('camera.waitingForSpace', { count }),
+  } as const;
+  const warn = useEffectEvent(() => tell(words));
 
   useEffect(() => {
-    const foreground = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && retryWaitingShots(),
-    );
-    return () => foreground.remove();
-  }, []);
+    if (isUnseen) void warn();
+  }, [isUnseen]);
 
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="stop"
-      title={t('common.failure.fullTitle')}
-      message={t('camera.waitingForSpace', { count })}
-      action={{ label: t('common.tryAgain'), onPress: retryWaitingShots }}
-    />
-  );
+  return count > 0 ? <Notice {...words} /> : null;
 }

@@ -3,8 +3,8 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ZOOM_STEPS } from '@/device/camera';
+import { OverlayButton } from '@/features/photos/components/OverlayButton';
 import { createPersistedStore } from '@/store/createPersistedStore';
-import { OverlayButton } from './OverlayButton';
 import { ShotFeedback } from './ShotFeedback';
 
 // iOS crops each photo to the preview, so the preview keeps the sensor's shape.
@@ -65,13 +65,13 @@ export const Viewfinder = memo(function Viewfinder({ onReady, onFail }: Viewfind
           <View className="flex-1" />
           <OverlayButton
             icon="remove"
-            label={t('camera.zoomOut')}
+            label={t('photos.zoomOut')}
             disabled={zoomStep === 0}
             onPress={() => setZoomStep(zoomStep - 1)}
           />
           <OverlayButton
             icon="add"
-            label={t('camera.zoomIn')}
+            label={t('photos.zoomIn')}
             disabled={zoomStep === ZOOM_STEPS.length - 1}
             onPress={() => setZoomStep(zoomStep + 1)}
           />

@@ -3,6 +3,7 @@ import { database } from '@/database/connection';
 import { insertPhoto, type PhotoChanges } from '@/database/photos';
 import { files } from '@/device/files';
 import { isStorageFull } from '@/device/storageFull';
+import { pause } from '@/domain/pause';
 import type { Photo } from '@/domain/records/photo';
 import { accept, refuse, type Result } from '@/domain/result';
 import { deletePhotos } from '@/features/photos/services/deletePhotos';
@@ -12,15 +13,10 @@ import { isStored } from '@/features/photos/services/photoCopies';
 export type ShotRefusal = { kind: 'noSpace' } | { kind: 'failed' };
 
 const ROOM_FOR_A_SHOT_BYTES = 20_000_000;
+const RETRY_MS = 1000;
 
-/** Shots that were taken but found the disk full. Calling one makes it try again. */
-export const useWaitingForSpace = create<{ shots: (() => void)[] }>(() => ({ shots: [] }));
-
-export function retryWaitingShots(): void {
-  const { shots } = useWaitingForSpace.getState();
-  useWaitingForSpace.setState({ shots: [] });
-  shots.forEach((retry) => retry());
-}
+/** How many shots were taken but found the disk full. They keep trying. */
+export const useShotsWaitingForSpace = create(() => 0);
 
 const unwrittenRows = new Map<string, Photo>();
 
@@ -34,14 +30,18 @@ const isOutOfSpace = async (error: unknown) =>
   isStorageFull(error) || (await files.freeBytes()) < ROOM_FOR_A_SHOT_BYTES;
 
 async function whenThereIsSpace(write: () => Promise<void>): Promise<void> {
-  try {
-    await write();
-  } catch (error) {
-    if (!(await isOutOfSpace(error))) throw error;
-    await new Promise<void>((retry) =>
-      useWaitingForSpace.setState(({ shots }) => ({ shots: [...shots, retry] })),
+  const fits = () =>
+    write().then(
+      () => true,
+      async (error) => ((await isOutOfSpace(error)) ? false : Promise.reject(error)),
     );
-    await whenThereIsSpace(write);
+  if (await fits()) return;
+  useShotsWaitingForSpace.setState((count) => count + 1);
+  try {
+    do await pause(RETRY_MS);
+    while (!(await fits()));
+  } finally {
+    useShotsWaitingForSpace.setState((count) => count - 1);
   }
 }
 

@@ -4,20 +4,15 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/calendar';
 import type { DayCount } from '@/domain/photos/gridRows';
-import { useFormat } from '@/hooks/useFormat';
 
 interface DayHeadingProps extends DayCount {
-  today: Day;
+  title: string;
   /** Given while photos are being selected. */
   onSelectDay?(day: Day): void;
 }
 
-export function DayHeading({ day, count, today, onSelectDay }: DayHeadingProps) {
+export function DayHeading({ day, count, title, onSelectDay }: DayHeadingProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  const title = day === today ? t('common.today') : format.day(day, isThisYear ? 'short' : 'medium');
-
   return (
     <View className="min-h-12 flex-row items-center justify-between gap-3 px-0.5">
       <Text role="heading" variant="strong" className="shrink">

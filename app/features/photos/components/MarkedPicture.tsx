@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { megapixelsOf } from '@/domain/photos/pictureSize';
 import type { Photo } from '@/domain/records/photo';
 import { MarkupOverlay } from '@/features/markup/components/MarkupOverlay';
 import type { CopySize } from '../services/photoCopies';
@@ -8,15 +9,21 @@ import { usePhotoUri } from '../usePhotoUri';
 
 export type ShownPhoto = Pick<Photo, 'id' | 'filePath' | 'markup' | 'width' | 'height'>;
 
+// Android refuses to draw a bitmap over 100 MB.
+const fitsInMemory = ({ width, height }: ShownPhoto) =>
+  width && height && megapixelsOf({ width, height }) <= 25;
+
 interface MarkedPictureProps {
   photo: ShownPhoto;
   /** Leave out for the original. */
   size?: CopySize;
   fit: 'cover' | 'contain';
+  /** Keeps more pixels than the screen shows. */
+  forZoom?: boolean;
   whenMissing: ReactNode;
 }
 
-export function MarkedPicture({ photo, size, fit, whenMissing }: MarkedPictureProps) {
+export function MarkedPicture({ photo, size, fit, forZoom, whenMissing }: MarkedPictureProps) {
   const uri = usePhotoUri(photo, size);
   const [brokenUri, setBrokenUri] = useState<string>();
   if (uri === undefined) return null;
@@ -29,6 +36,7 @@ export function MarkedPicture({ photo, size, fit, whenMissing }: MarkedPicturePr
         source={{ uri }}
         recyclingKey={photo.id}
         contentFit={fit}
+        allowDownscaling={!forZoom || !fitsInMemory(photo)}
         cachePolicy="none"
         accessibilityLabel=""
         onError={() => setBrokenUri(uri)}

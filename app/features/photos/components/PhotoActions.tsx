@@ -18,10 +18,17 @@ interface PhotoActionsProps {
   /** These come before Move and Delete. */
   leading: BarAction[];
   onMoved?(): void;
-  onDeleted(): void;
+  onDeleting(): void;
 }
 
-export function PhotoActions({ jobId, photoIds, takenNear, leading, onMoved, onDeleted }: PhotoActionsProps) {
+export function PhotoActions({
+  jobId,
+  photoIds,
+  takenNear,
+  leading,
+  onMoved,
+  onDeleting,
+}: PhotoActionsProps) {
   const { t } = useTranslation();
   const [choosingJob, setChoosingJob] = useState(false);
   const count = photoIds.length;
@@ -40,9 +47,9 @@ export function PhotoActions({ jobId, photoIds, takenNear, leading, onMoved, onD
       !(await confirm({ tone: 'stop', icon: 'trash', title, message }, t('photos.remove.confirm', { count })))
     )
       return;
+    onDeleting();
     await deletePhotos(photoIds);
     showToast(t('photos.remove.done', { count }));
-    onDeleted();
   });
 
   return (

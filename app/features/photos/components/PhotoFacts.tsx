@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/components/Rows';
+import { coordinatesText } from '@/domain/coordinates';
 import { distanceM, hasLocation } from '@/domain/fences';
 import type { Job } from '@/domain/records/job';
 import type { Photo } from '@/domain/records/photo';
@@ -24,7 +25,7 @@ export function PhotoFacts({ photo, job }: { photo: Photo; job: Job }) {
       {hasLocation(photo) ? (
         <Row
           icon="location-outline"
-          label={`${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}${accuracy}`}
+          label={coordinatesText(photo) + accuracy}
           detail={t('photos.facts.fromPin', { distance: distanceText(distanceM(job, photo)) })}
         />
       ) : (

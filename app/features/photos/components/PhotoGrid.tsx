@@ -5,9 +5,9 @@ import { List } from '@/components/List';
 import { Loading } from '@/components/Loading';
 import { countPhotosByDay, listPhotoStretch, type PhotoFilter } from '@/database/photoGrid';
 import { gridRows, type GridRow } from '@/domain/photos/gridRows';
+import { useDayName } from '@/hooks/useDayName';
 import { useLastLoaded } from '@/hooks/useLastLoaded';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { useToday } from '@/hooks/useNow';
 import type { PhotoSelection } from '../usePhotoSelection';
 import { DayHeading } from './DayHeading';
 import { PhotoCell } from './PhotoCell';
@@ -32,7 +32,7 @@ interface PhotoGridProps {
 
 export function PhotoGrid({ filter, selection, whenEmpty }: PhotoGridProps) {
   const navigation = useNavigation();
-  const today = useToday();
+  const nameOf = useDayName();
   const [mostDays, setMostDays] = useState(DAYS_PER_PAGE);
   const [firstLoaded, setFirstLoaded] = useState(0);
   const days = useLastLoaded(useLiveQuery(['photo'], countPhotosByDay, filter, mostDays));
@@ -61,7 +61,12 @@ export function PhotoGrid({ filter, selection, whenEmpty }: PhotoGridProps) {
 
   const renderRow = ({ item: { kind, day, start, count } }: { item: GridRow }) =>
     kind === 'day' ? (
-      <DayHeading day={day} count={count} today={today} onSelectDay={selection.ids && selection.toggleDay} />
+      <DayHeading
+        day={day}
+        count={count}
+        title={nameOf(day)}
+        onSelectDay={selection.ids && selection.toggleDay}
+      />
     ) : (
       <View className="flex-row">
         {COLUMNS.map((column) => {

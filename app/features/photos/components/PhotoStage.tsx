@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Photo } from '@/domain/records/photo';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,10 +15,11 @@ interface PhotoStageProps {
   previousId: string | undefined;
   nextId: string | undefined;
   onShow(photoId: string): void;
+  onEnlarge(): void;
 }
 
 /** The picture, at one height for every photo so that the arrows stay under the thumb. */
-export function PhotoStage({ photo, previousId, nextId, onShow }: PhotoStageProps) {
+export function PhotoStage({ photo, previousId, nextId, onShow, onEnlarge }: PhotoStageProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
@@ -27,8 +30,12 @@ export function PhotoStage({ photo, previousId, nextId, onShow }: PhotoStageProp
 
   return (
     <View className="-mt-4 gap-2">
-      <View className="-mx-4 bg-field" style={{ height }}>
+      <View className="-mx-4 items-end justify-end bg-field p-2" style={{ height }}>
         <PhotoPicture photo={photo} />
+        <Tappable label={t('photos.enlarge')} onPress={onEnlarge} className="absolute inset-0" />
+        <View className="pointer-events-none rounded-full bg-[#000000B3] p-2">
+          <Icon name="expand" size={18} color="white" />
+        </View>
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton icon="chevron-back" label={t('photos.previous')} {...stepTo(previousId)} />

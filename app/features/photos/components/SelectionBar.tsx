@@ -52,7 +52,7 @@ export function SelectionBar({ jobId, photoIds, onDone }: SelectionBarProps) {
           { icon: 'home-outline', label: t('photos.area.label'), onPress: () => setSheet('area') },
         ]}
         onMoved={onDone}
-        onDeleted={onDone}
+        onDeleting={onDone}
       />
       {sheet === 'category' && <CategorySheet onPick={setCategory.run} onClose={closeSheet} />}
       {sheet === 'area' && (

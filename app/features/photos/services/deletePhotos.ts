@@ -1,17 +1,23 @@
 import { database } from '@/database/connection';
 import { deletePhotoRows } from '@/database/photos';
 import { forgetDeletedPhotos, listDeletedPhotos } from '@/database/photoUpkeep';
+import { createLock } from '@/domain/lock';
 import { removePhotoFiles } from './photoCopies';
 
-export async function clearDeletedPhotos(): Promise<void> {
-  const db = database();
-  const deleted = await listDeletedPhotos(db);
-  if (deleted.length === 0) return;
-  await removePhotoFiles(deleted);
-  await forgetDeletedPhotos(
-    db,
-    deleted.map(({ id }) => id),
-  );
+const clearing = createLock();
+
+/** Once it resolves, no earlier delete is still removing files. */
+export function clearDeletedPhotos(): Promise<void> {
+  return clearing.run(async () => {
+    const db = database();
+    const deleted = await listDeletedPhotos(db);
+    if (deleted.length === 0) return;
+    await removePhotoFiles(deleted);
+    await forgetDeletedPhotos(
+      db,
+      deleted.map(({ id }) => id),
+    );
+  });
 }
 
 /** The rows go first, so that none is ever left without its file. */

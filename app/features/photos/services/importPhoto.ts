@@ -6,14 +6,13 @@ import { newId } from '@/device/ids';
 import { pictures } from '@/device/pictures';
 import { isStorageFull } from '@/device/storageFull';
 import { hasLocation } from '@/domain/fences';
-import { LIMITS } from '@/domain/limits';
 import { pendingPhoto } from '@/domain/photos/newPhoto';
-import { megapixelsOf } from '@/domain/photos/pictureSize';
 import type { Photo } from '@/domain/records/photo';
 import { accept, refuse, type Result } from '@/domain/result';
 import { deletePhotos } from './deletePhotos';
 import { arrivingPhotoIds, markArrived } from './pendingPhotos';
 import { copyPath, THUMBNAIL } from './photoCopies';
+import { isTooLarge } from './pictureLimits';
 
 export interface PhotoImport extends Pick<
   Photo,
@@ -34,12 +33,9 @@ async function readPicture(
   sourceUri: string,
 ): Promise<Result<(photo: Photo) => Promise<void>, ImportRefusal>> {
   try {
-    const source = await files.openSource(sourceUri);
-    const tooLarge =
-      source.size > LIMITS.pictureMegabytes * 1_000_000 ||
-      megapixelsOf(await pictures.measure(sourceUri)) > LIMITS.pictureMegapixels;
-    if (tooLarge) return refuse({ kind: 'tooLarge' });
+    if (await isTooLarge(sourceUri)) return refuse({ kind: 'tooLarge' });
 
+    const source = await files.openSource(sourceUri);
     if (!isJpeg(await source.bytes())) {
       const converted = await pictures.resize(sourceUri, AS_JPEG);
       return accept((photo: Photo) => files.moveIn(converted.uri, photo.filePath));

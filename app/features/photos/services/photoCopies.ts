@@ -4,6 +4,7 @@ import { files } from '@/device/files';
 import { pictures } from '@/device/pictures';
 import { sha256 } from '@/device/sha256';
 import { createLock } from '@/domain/lock';
+import { pause } from '@/domain/pause';
 import type { Photo, PhotoFile, PhotoMeasures } from '@/domain/records/photo';
 
 export interface CopySize {
@@ -64,7 +65,9 @@ export async function measurePhoto<Given extends Measurable>(photo: Given): Prom
 
 /** For photos whose rows are already deleted. */
 export async function removePhotoFiles(photos: readonly PhotoFile[]): Promise<void> {
-  for (const photo of photos) {
+  for (const [index, photo] of photos.entries()) {
+    // Removing a file blocks JavaScript, and a job can have thousands.
+    if (index % 20 === 19) await pause();
     await originals.run(async () => {
       await files.remove(photo.filePath);
       await files.remove(copiesFolder(photo));
