@@ -1,5 +1,5 @@
 import { files } from '@/device/files';
-import type { Letterhead } from '@/domain/print/frame';
+import { letterheadOf, type Letterhead } from '@/domain/print/frame';
 import type { Company } from '@/domain/records/company';
 
 export async function pictureDataUri(path: string): Promise<string> {
@@ -7,15 +7,10 @@ export async function pictureDataUri(path: string): Promise<string> {
 }
 
 /** A logo whose file is gone is left out, so that it never holds up a document. */
-export async function readLetterhead({
-  name,
-  contactLine,
-  licenseLine,
-  logoPath,
-}: Company): Promise<Letterhead> {
-  return {
-    companyName: name,
-    lines: [contactLine, licenseLine].filter((line) => line !== null),
-    logo: logoPath && (await files.sizeOf(logoPath)) ? await pictureDataUri(logoPath) : null,
-  };
+export async function readLetterhead(company: Company): Promise<Letterhead> {
+  const { logoPath } = company;
+  return letterheadOf(
+    company,
+    logoPath && (await files.sizeOf(logoPath)) ? await pictureDataUri(logoPath) : null,
+  );
 }

@@ -1,4 +1,5 @@
 import { sumOf } from '../collections';
+import type { Company } from '../records/company';
 import type { Language } from '../records/language';
 import { html } from './html';
 import { fillPages, PAGE, type Block } from './pages';
@@ -11,6 +12,10 @@ export interface Letterhead {
   lines: string[];
   /** A data URI. */
   logo: string | null;
+}
+
+export function letterheadOf({ name, contactLine, licenseLine }: Company, logo: string | null): Letterhead {
+  return { companyName: name, lines: [contactLine, licenseLine].filter((line) => line !== null), logo };
 }
 
 export interface Frame {

@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import type { Day, DayRange } from '../calendar';
 import type { Language } from './language';
 
 export const REPORT_TEMPLATES = ['daily', 'beforeAfter', 'punch', 'photoLog'] as const;
@@ -18,6 +18,11 @@ export type ReportChoice = {
   rangeStart: Day;
   rangeEnd: Day;
 };
+
+export const rangeOf = ({ rangeStart, rangeEnd }: ReportChoice): DayRange => ({
+  start: rangeStart,
+  end: rangeEnd,
+});
 
 export interface Report extends ReportChoice {
   id: string;

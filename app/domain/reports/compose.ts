@@ -1,4 +1,4 @@
-import type { ReportAudience, ReportChoice, ReportDraft, WrittenText } from '../records/report';
+import type { ReportAudience, ReportDraft, WrittenText } from '../records/report';
 import { bodyText, labelsOf } from './body';
 import { chooseContents, type ReportRecords } from './contents';
 import { carryEdits } from './drafts/carryEdits';
@@ -18,16 +18,12 @@ const VOICES: Record<ReportAudience, Writer> = {
 };
 
 /** From records to one audience's facts and text, with the user's ticks and edits. */
-export function composeReport(
-  choice: ReportChoice,
-  records: ReportRecords,
-  { picks, textEdit }: Pick<ReportDraft, 'picks' | 'textEdit'>,
-  say: Say,
-) {
-  const contents = chooseContents(choice, records, picks);
-  const facts = gatherFacts(choice, records, contents);
-  const wording = wordingFor(choice.language, say, facts.range);
-  const sections = VOICES[choice.audience](facts, wording);
+export function composeReport(draft: ReportDraft, records: ReportRecords, say: Say) {
+  const { picks, textEdit, language, audience } = draft;
+  const contents = chooseContents(draft, records, picks);
+  const facts = gatherFacts(draft, records, contents);
+  const wording = wordingFor(language, say, facts.range);
+  const sections = VOICES[audience](facts, wording);
   const written: WrittenText = {
     text: bodyText(sections),
     photoIds: facts.photos.map(({ id }) => id),

@@ -32,3 +32,8 @@ export function swapPhotos(pairs: readonly PhotoPair[], oldId: string, newId: st
 }
 
 export const idsOfPair = ({ beforeId, afterId }: PhotoPair) => [beforeId, afterId];
+
+/** Any pair that held one of the two is split. */
+export function addPair(pairs: readonly PhotoPair[], added: PhotoPair): PhotoPair[] {
+  return [...pairs.filter((pair) => !idsOfPair(pair).some((id) => idsOfPair(added).includes(id))), added];
+}

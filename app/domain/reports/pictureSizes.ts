@@ -30,7 +30,7 @@ const BASE64_GROWTH = 4 / 3;
 /** What a report's pictures may weigh in all, beside its logo and markup. */
 export function pictureBudget(format: 'pdf' | 'html', photoCount: number, otherBytes: number): number {
   const room =
-    (EMAIL_BYTES - BYTES_FOR_TEXT_AND_FONTS - otherBytes) / (format === 'html' ? BASE64_GROWTH : 1);
+    (EMAIL_BYTES - BYTES_FOR_TEXT_AND_FONTS) / (format === 'html' ? BASE64_GROWTH : 1) - otherBytes;
   return photoCount > 100 ? Math.max(room, photoCount * LEAST_BYTES_EACH) : room;
 }
 

@@ -96,11 +96,15 @@ function punchTable(facts: Facts, wording: Wording) {
   );
 }
 
+export function csvKindOf({ template, audience }: Pick<Facts, 'template' | 'audience'>) {
+  if (template === 'punch') return 'items';
+  return template === 'daily' && audience === 'gc' ? 'hours' : 'photos';
+}
+
 function mainTable(facts: Facts, wording: Wording): CsvCell[][] {
   const { say } = wording;
-  if (facts.template === 'punch') return punchTable(facts, wording);
-  if (facts.template !== 'daily' || facts.audience !== 'gc')
-    return tableOf(photoColumns(facts, wording), facts.photos);
+  if (csvKindOf(facts) === 'items') return punchTable(facts, wording);
+  if (csvKindOf(facts) === 'photos') return tableOf(photoColumns(facts, wording), facts.photos);
   return tableOf(
     [
       [say('csv.name'), ({ name }) => name],

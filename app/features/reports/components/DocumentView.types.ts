@@ -1,0 +1,4 @@
+export interface DocumentViewProps {
+  label: string;
+  html: string;
+}
