@@ -15,7 +15,8 @@ export interface Folder {
 }
 
 /** Why a folder could not be used. Each has its own guidance on screen. */
-export type Problem = 'unset' | 'off' | 'offline' | 'full' | 'slow' | 'refused' | 'unsupported' | 'newer';
+export type Problem =
+  'unset' | 'off' | 'offline' | 'full' | 'slow' | 'refused' | 'unsupported' | 'newer' | 'failed';
 
 export class FolderError extends Error {
   constructor(
