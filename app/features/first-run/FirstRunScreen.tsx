@@ -1,45 +1,45 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
-import { Button } from '@/components/Button';
-import { FormField } from '@/components/Field';
-import { Screen } from '@/components/Screen';
-import { createCompany } from '@/database/company';
-import { inTransaction } from '@/database/connection';
-import { phoneTimeZone } from '@/device/phoneSettings';
-import { useAction } from '@/hooks/useAction';
-import { requiredLine } from '@/utils/inputs';
+import { Notice } from '@/components/Notice';
+import { ProblemNotice } from '@/features/backup/components/ProblemNotice';
+import type { FoundPoints } from '@/features/backup/services/folders';
+import { CompanySetup } from './components/CompanySetup';
+import { RestoreOfferPage } from './components/RestoreOfferPage';
+import { useRestoreOffer } from './useRestoreOffer';
 
-const companyForm = z.object({ name: requiredLine() });
+function Guidance({ found }: { found?: FoundPoints }) {
+  const { t } = useTranslation();
+  if (!found) return <Notice tone="neutral" icon="search" message={t('firstRun.looking')} />;
+  if (!found.problem) return <Notice tone="neutral" icon="cloud-outline" message={t('firstRun.noneYet')} />;
+  if (found.problem !== 'unset') return <ProblemNotice problem={found.problem} />;
+  const message = `${t('backup.problem.off.message')} ${t('firstRun.chooseLater')}`;
+  return <Notice tone="neutral" icon="cloud-offline-outline" message={message} />;
+}
 
 export function FirstRunScreen() {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(companyForm),
-    defaultValues: { name: '' },
-  });
-  const start = useAction(
-    handleSubmit(({ name }) =>
-      inTransaction((db) =>
-        createCompany(db, {
-          name,
-          logoPath: null,
-          timeZone: phoneTimeZone(),
-          contactLine: null,
-          licenseLine: null,
-          createdAt: Date.now(),
-        }),
-      ),
-    ),
-  );
+  const offer = useRestoreOffer();
+  const [isSettingUp, setSettingUp] = useState(false);
+  const goBack = useCallback(() => setSettingUp(false), []);
+  const { found, hasPoints } = offer;
+
   return (
-    <Screen
-      title={t('common.appName')}
-      left={null}
-      footer={<Button label={t('firstRun.start')} onPress={start.run} />}
-    >
-      <FormField control={control} name="name" label={t('firstRun.companyName')} />
-    </Screen>
+    <>
+      {!isSettingUp && (
+        <RestoreOfferPage
+          offer={offer}
+          compact={hasPoints}
+          title={t(hasPoints ? 'firstRun.found' : 'common.appName')}
+          message={t(hasPoints ? 'firstRun.foundLine' : 'firstRun.tagline')}
+          action={{
+            label: t(hasPoints ? 'firstRun.startFresh' : 'common.continue'),
+            onPress: () => setSettingUp(true),
+          }}
+        >
+          <Guidance found={found} />
+        </RestoreOfferPage>
+      )}
+      <CompanySetup shown={isSettingUp} onBack={goBack} />
+    </>
   );
 }

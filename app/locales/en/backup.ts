@@ -32,20 +32,22 @@ export const backup = {
     payrollExport_other: '{{count, count}} payroll exports',
   },
   place: {
-    label: 'Backup folder',
     choose: 'Choose backup folder',
-    checking: 'Checking the folder',
-    iCloud: 'iCloud Drive',
-    cloud: 'Your cloud drive',
-    phone: 'On this phone only',
-    computer: 'On this computer',
+    name: {
+      iCloud: 'Saved to iCloud Drive',
+      cloud: 'Saved to your cloud drive',
+      phone: 'Saved to “{{name}}”',
+      computer: 'Saved to “{{name}}”',
+    },
     advice: {
       iCloud: 'iCloud uploads each backup in the background, as long as your iCloud storage has room.',
       cloud: "Your drive's own app uploads each backup, as long as the drive has room.",
-      phone:
-        'If this phone is lost, this backup goes with it. Choose a folder on a cloud drive, or copy this folder to a computer.',
-      computer: 'To keep a copy off this computer, choose a folder that your cloud drive syncs.',
+      phone: 'Tap to choose another folder.',
+      computer: 'For a copy off this computer, choose a folder that your cloud drive syncs.',
     },
+    phoneOnly: 'On this phone only',
+    phoneOnlyAdvice:
+      'If this phone is lost, the backup goes with it. Choose a folder on a cloud drive, or copy the backup folder to a computer.',
   },
   problem: {
     unset: {
@@ -77,25 +79,29 @@ export const backup = {
       title: "This browser can't open folders",
       message: 'Use Chrome or Edge on a computer, or the phone app.',
     },
+    failed: {
+      title: "The backup didn't finish",
+      message: 'Your records are safe, and the app will try again by itself.',
+    },
     newer: {
       title: 'This backup needs a newer app',
       message: 'A newer version of the app made it. Update the app, then try again.',
     },
   },
   reminder: {
-    title: 'No backup for {{count, count}} days',
+    title: 'No backup for {{days, count}} days',
+    phoneOnly: 'Your backup is on this phone only',
     message: 'If this phone is lost, your latest records go with it.',
     action: 'Open Backup',
   },
   points: {
     title: 'Restore points',
-    looking: 'Looking for backups',
     none: 'No restore points yet. Each day that you back up adds one, and the last seven days are kept.',
+    unknown: 'Your restore points will show here once the app can reach them.',
     noneInFolder: 'No backup in that folder',
     noneInFolderAdvice: 'Pick the folder that holds one named “Jobsite Photo Log” with a code after it.',
     own: 'This phone',
     other: 'Another phone or an earlier install',
-    group: '{{source}} · {{size}}',
     restore: 'Restore',
     restoreOne: 'Restore {{date}}',
     delete: 'Delete these backups',
@@ -105,9 +111,14 @@ export const backup = {
     deleteMessage_other:
       "This deletes {{count}} restore points of {{company}}, the latest from {{date}}, and frees {{size}}. It can't be undone. The records on this phone stay.",
   },
+  work: {
+    restore: 'Restoring',
+    copy: 'Copying',
+    delete: 'Deleting',
+    keepOpen: 'Keep this screen open until it finishes.',
+    checksFirst: 'Keep this screen open. Nothing changes until every file has been checked.',
+  },
   restore: {
-    working: 'Restoring',
-    keepOpen: 'Keep this screen open. Nothing changes until every file has been checked.',
     confirmTitle: 'Go back to {{date}}?',
     losesRecords: 'You would lose the records below, and any edits made since then. You can undo this.',
     losesEdits: 'No records would be lost, only any edits made since then. You can undo this.',
@@ -138,7 +149,6 @@ export const backup = {
     title: 'New phone',
     write: 'Copy everything to a folder',
     writeDetail: 'For another iPhone or Android phone to restore from',
-    writing: 'Copying',
     writtenTitle: 'Everything is copied',
     written:
       'On the new phone, tap “I have a backup” and pick the folder “{{folderName}}”, or the one that holds it.',

@@ -34,21 +34,23 @@ export const backup: typeof english = {
     payrollExport_other: '{{count, count}} archivos de nómina',
   },
   place: {
-    label: 'Carpeta de respaldo',
     choose: 'Elegir carpeta de respaldo',
-    checking: 'Revisando la carpeta',
-    iCloud: 'iCloud Drive',
-    cloud: 'Tu nube',
-    phone: 'Solo en este teléfono',
-    computer: 'En esta computadora',
+    name: {
+      iCloud: 'Se guarda en iCloud Drive',
+      cloud: 'Se guarda en tu nube',
+      phone: 'Se guarda en “{{name}}”',
+      computer: 'Se guarda en “{{name}}”',
+    },
     advice: {
       iCloud: 'iCloud sube cada respaldo en segundo plano, siempre que tengas espacio en iCloud.',
       cloud: 'La app de tu nube sube cada respaldo, siempre que tengas espacio ahí.',
-      phone:
-        'Si pierdes este teléfono, pierdes también este respaldo. Elige una carpeta en la nube o copia esta carpeta a una computadora.',
+      phone: 'Toca para elegir otra carpeta.',
       computer:
         'Para tener una copia fuera de esta computadora, elige una carpeta que se sincronice con tu nube.',
     },
+    phoneOnly: 'Solo en este teléfono',
+    phoneOnlyAdvice:
+      'Si pierdes este teléfono, pierdes también el respaldo. Elige una carpeta en la nube o copia la carpeta de respaldo a una computadora.',
   },
   problem: {
     unset: {
@@ -81,26 +83,30 @@ export const backup: typeof english = {
       title: 'Este navegador no puede abrir carpetas',
       message: 'Usa Chrome o Edge en una computadora, o la app del teléfono.',
     },
+    failed: {
+      title: 'El respaldo no terminó',
+      message: 'Tus registros están a salvo y la app lo volverá a intentar sola.',
+    },
     newer: {
       title: 'Este respaldo necesita una app más reciente',
       message: 'Se hizo con una versión más reciente. Actualiza la app y vuelve a intentarlo.',
     },
   },
   reminder: {
-    title: '{{count, count}} días sin respaldo',
+    title: '{{days, count}} días sin respaldo',
+    phoneOnly: 'Tu respaldo está solo en este teléfono',
     message: 'Si pierdes este teléfono, pierdes también tus últimos registros.',
     action: 'Abrir Respaldo',
   },
   points: {
     title: 'Puntos de restauración',
-    looking: 'Buscando respaldos',
     none: 'Aún no hay puntos de restauración. Cada día que respaldas se agrega uno, y se guardan los últimos siete días.',
+    unknown: 'Tus puntos de restauración aparecerán aquí cuando la app pueda llegar a ellos.',
     noneInFolder: 'No hay respaldos en esa carpeta',
     noneInFolderAdvice:
       'Elige la carpeta que contiene otra llamada “Jobsite Photo Log” seguida de un código.',
     own: 'Este teléfono',
     other: 'Otro teléfono o una instalación anterior',
-    group: '{{source}} · {{size}}',
     restore: 'Restaurar',
     restoreOne: 'Restaurar {{date}}',
     delete: 'Eliminar estos respaldos',
@@ -110,9 +116,14 @@ export const backup: typeof english = {
     deleteMessage_other:
       'Se eliminan {{count}} puntos de restauración de {{company}}, el último del {{date}}, y se liberan {{size}}. No se puede deshacer. Los registros de este teléfono se quedan.',
   },
+  work: {
+    restore: 'Restaurando',
+    copy: 'Copiando',
+    delete: 'Eliminando',
+    keepOpen: 'Deja esta pantalla abierta hasta que termine.',
+    checksFirst: 'Deja esta pantalla abierta. Nada cambia hasta que se revisen todos los archivos.',
+  },
   restore: {
-    working: 'Restaurando',
-    keepOpen: 'Deja esta pantalla abierta. Nada cambia hasta que se revisen todos los archivos.',
     confirmTitle: '¿Volver al {{date}}?',
     losesRecords: 'Perderías los registros de abajo y los cambios hechos desde entonces. Puedes deshacerlo.',
     losesEdits: 'No perderías registros, solo los cambios hechos desde entonces. Puedes deshacerlo.',
@@ -143,7 +154,6 @@ export const backup: typeof english = {
     title: 'Teléfono nuevo',
     write: 'Copiar todo a una carpeta',
     writeDetail: 'Para restaurarlo en otro iPhone o Android',
-    writing: 'Copiando',
     writtenTitle: 'Todo quedó copiado',
     written:
       'En el teléfono nuevo, toca “Tengo un respaldo” y elige la carpeta “{{folderName}}” o la que la contiene.',

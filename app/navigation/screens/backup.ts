@@ -1,4 +1,5 @@
+import { BackupScreen } from '@/features/backup/BackupScreen';
 import type { ScreensOf } from '@/types/routes';
 import type { BackupRoutes } from '@/types/routes/backup';
 
-export const backupScreens: Partial<ScreensOf<BackupRoutes>> = {};
+export const backupScreens: ScreensOf<BackupRoutes> = { Backup: BackupScreen };

@@ -3,8 +3,25 @@ import type { Step } from '@/domain/backup/folder';
 import type { Progress } from '../backupStatus';
 
 const REPORT_EVERY_MS = 100;
+const QUIET_MS = 2000;
 
 export class StoppedError extends Error {}
+
+const isInBackground = () => AppState.currentState === 'background';
+
+/** Ends early when the app leaves the screen, where timers can stand still and there are no taps to wait for. */
+async function pause(ms: number): Promise<void> {
+  if (isInBackground()) return;
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(finish, ms);
+    const leaving = AppState.addEventListener('change', finish);
+    function finish() {
+      clearTimeout(timer);
+      leaving.remove();
+      resolve();
+    }
+  });
+}
 
 /** Reports progress a few times a second, lets taps through as it does, and stops on the signal. */
 export function createStep(signal: AbortSignal, report: (progress: Progress) => void): Step {
@@ -12,10 +29,27 @@ export function createStep(signal: AbortSignal, report: (progress: Progress) => 
   return async (done, total) => {
     if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
       report({ done, total });
-      // Timers can stand still in the background, where there are no taps to let through.
-      if (AppState.currentState === 'active') await new Promise((resolve) => setTimeout(resolve));
+      await pause(0);
       reportedAt = performance.now();
     }
     if (signal.aborted) throw new StoppedError();
   };
 }
+
+/** Lets work that nobody is waiting for hold back until the user has been still for a moment. */
+export function createQuiet() {
+  let disturbed = true;
+  return {
+    disturb() {
+      disturbed = true;
+    },
+    async wait(signal: AbortSignal): Promise<void> {
+      while (disturbed && !signal.aborted) {
+        disturbed = false;
+        await pause(QUIET_MS);
+      }
+    },
+  };
+}
+
+export type Quiet = ReturnType<typeof createQuiet>;

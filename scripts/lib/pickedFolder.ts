@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+export type FolderFiles = Map<string, Uint8Array>;
+
+const NAME = 'Backups';
+
+/** No script can drive the browser's folder dialog, so the page's next one gives a folder in its private storage. */
+export function answerFolderPicker(page: Page): Promise<void> {
+  return page.evaluate((name) => {
+    const { showDirectoryPicker } = window;
+    Object.assign(window, {
+      async showDirectoryPicker() {
+        Object.assign(window, { showDirectoryPicker });
+        return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+      },
+    });
+  }, NAME);
+}
+
+export async function fillPickedFolder(page: Page, files: FolderFiles): Promise<void> {
+  for (const [path, bytes] of files) {
+    const file = { path: `${NAME}/${path}`, uri: `data:;base64,${Buffer.from(bytes).toString('base64')}` };
+    await page.evaluate(async ({ path, uri }) => {
+      const [name = '', ...parents] = path.split('/').reverse();
+      const parent = await parents.reduceRight(
+        async (above, child) => (await above).getDirectoryHandle(child, { create: true }),
+        navigator.storage.getDirectory(),
+      );
+      const handle = await parent.getFileHandle(name, { create: true });
+      await (await fetch(uri)).body?.pipeTo(await handle.createWritable());
+    }, file);
+  }
+}
+
+/** Everything in the picked folder, or in another at the top of the page's private storage. */
+export async function readFolder(page: Page, name = NAME): Promise<FolderFiles> {
+  const files = await page.evaluate(async (top) => {
+    const found: [string, string][] = [];
+    const queue = [
+      { path: '', folder: await (await navigator.storage.getDirectory()).getDirectoryHandle(top) },
+    ];
+    for (const { path, folder } of queue) {
+      for await (const entry of folder.values()) {
+        if (entry instanceof FileSystemDirectoryHandle)
+          queue.push({ path: `${path}${entry.name}/`, folder: entry });
+        if (!(entry instanceof FileSystemFileHandle)) continue;
+        const reader = new FileReader();
+        reader.readAsDataURL(await entry.getFile());
+        await new Promise((resolve) => reader.addEventListener('load', resolve));
+        found.push([path + entry.name, String(reader.result).replace(/^[^,]*,/, '')]);
+      }
+    }
+    return found;
+  }, name);
+  return new Map(files.map(([path, base64]) => [path, Buffer.from(base64, 'base64')]));
+}

@@ -1,0 +1,8 @@
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
+export const keychain = new Map<string, string>();
+
+export const getItemAsync = async (key: string) => keychain.get(key) ?? null;
+export const setItemAsync = async (key: string, value: string) => void keychain.set(key, value);
+
+export const resetStandIn = () => keychain.clear();
