@@ -12,8 +12,8 @@ export interface Block {
   /** The most it can take, with its margins. */
   height: number;
   keepWithNext?: boolean;
-  /** The part that fits in `room` and the rest, or null when too little would fit. */
-  split?(room: number): [Block, Block] | null;
+  /** What fits in `room`, then anything left over. Null when too little would fit. */
+  split?(room: number): [Block, ...Block[]] | null;
 }
 
 /**
@@ -35,10 +35,10 @@ export function fillPages(blocks: readonly Block[], firstRoom: number, laterRoom
       continue;
     }
     if (parts) page.push(parts[0]);
-    waiting.push(parts ? parts[1] : block);
+    waiting.push(...(parts ? parts.slice(1) : [block]));
     while (page.at(-1)?.keepWithNext) waiting.push(...page.splice(-1));
     pages.push(page);
     [page, room] = [[], laterRoom];
   }
-  return [...pages, page];
+  return page.length > 0 || pages.length === 0 ? [...pages, page] : pages;
 }

@@ -4,8 +4,8 @@ import type { Font } from './textLines';
 export const FONTS = {
   title: { size: 24, lineHeight: 30, bold: true },
   figure: { size: 19, lineHeight: 24, bold: true },
-  heading: { size: 15, lineHeight: 20, bold: true },
-  body: { size: 14, lineHeight: 20 },
+  heading: { size: 14, lineHeight: 19, bold: true },
+  body: { size: 13, lineHeight: 19 },
   small: { size: 12, lineHeight: 16 },
   smallBold: { size: 12, lineHeight: 16, bold: true },
   fine: { size: 10, lineHeight: 14 },
@@ -36,7 +36,7 @@ body { ${cssFont(FONTS.body)}; color: ${INKS.text}; overflow-wrap: anywhere }
 .company b, h2 { ${cssFont(FONTS.heading)}; display: block }
 .subject { width: 290px; text-align: right }
 h1 { ${cssFont(FONTS.title)}; color: ${INKS.accent} }
-h2 { padding: 10px 0 6px }
+h2 { padding: 11px 0 5px }
 .running { padding-bottom: 6px; margin-bottom: 12px; border-bottom: 2px solid ${INKS.accent}; white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 .text { padding-bottom: 6px }
 .note { padding-bottom: 8px }

@@ -37,12 +37,14 @@ function notesFor({ template, audience, rangeEnd }: ReportChoice, all: DailyNote
       const lastPlanned = notes.filter(({ kind }) => kind === 'next').at(-1)?.date;
       return notes.filter(({ kind, date }) => kind !== 'next' || date === lastPlanned);
     }
-    case 'beforeAfter':
-      if (audience === 'changeOrder') return [];
-      return notes.filter(({ kind, area, date }) => {
-        const days = paired.filter((photo) => photo.area === area).map(({ takenOn }) => takenOn);
-        return kind === 'work' && days.some((day) => day <= date) && days.some((day) => day >= date);
-      });
+    case 'beforeAfter': {
+      const days = audience === 'changeOrder' ? [] : paired.map(({ takenOn }) => takenOn);
+      const isBetween = (date: string) => days.some((day) => day <= date) && days.some((day) => day >= date);
+      const areas = [null, ...paired.map(({ area }) => area)];
+      return notes.filter(
+        ({ kind, area, date }) => kind === 'work' && areas.includes(area) && isBetween(date),
+      );
+    }
     case 'punch':
       return notes.filter(({ kind, date }) => (kind === 'need' || kind === 'next') && date === rangeEnd);
     case 'photoLog':

@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../calendar';
-import { groupBy } from '../collections';
+import { groupBy, sumOf } from '../collections';
 import { hasLocation } from '../fences';
-import { createRunningRounder } from '../payroll/hours';
+import { createRunningRounder, hundredthsText } from '../payroll/hours';
 import type { ChangeOrder, DailyNote } from '../records/jobNotes';
 import type { Photo } from '../records/photo';
 import type { ReportAudience, ReportChoice } from '../records/report';
@@ -165,3 +165,8 @@ export function daysOf(...lists: (readonly { day: Day }[])[]): Day[] {
 export function hasNothing({ photos, notes, items, crewDays, change }: Facts): boolean {
   return !change && photos.length + notes.length + items.length + crewDays.length === 0;
 }
+
+export const hoursOf = (crewDays: readonly CrewDay[]) =>
+  hundredthsText(sumOf(crewDays, ({ hundredths }) => hundredths));
+export const headcountOf = (crewDays: readonly CrewDay[]) =>
+  new Set(crewDays.map(({ crewId }) => crewId)).size;

@@ -14,15 +14,12 @@ export const joined = (separator: string, ...pieces: Piece[]) => pieces.filter(B
 
 /** Runs pieces together, adding a period to each that has no ending of its own. */
 export function sentences(...pieces: Piece[]): string {
-  return joined(
-    ' ',
-    ...pieces.map((piece) => piece && (/[.!?…:]["”’)]?$/.test(piece) ? piece : `${piece}.`)),
-  );
+  return joined(' ', ...pieces.map((piece) => piece && (/[.!?…:]["”’]?$/.test(piece) ? piece : `${piece}.`)));
 }
 
-/** "Tarp is on." with "photo 2" gives "Tarp is on (photo 2)." An abbreviation keeps its own period. */
+/** "Tarp is on." with "photo 2" gives "Tarp is on (photo 2)." The period of "p. m." stays. */
 export function withAside(text: string, aside: Piece): string {
-  return sentences(aside ? `${text.replace(/([^.]{2})\.$/, '$1')} (${aside})` : text);
+  return sentences(aside ? `${text.replace(/([^.\s]{2}|\d)\.$/, '$1')} (${aside})` : text);
 }
 
 export const quoted = (text: string) => text && `“${text}”`;

@@ -70,6 +70,7 @@ export const reportText = {
     photographs: { all: 'Photographs', others: 'Other photographs' },
     evidence: 'Photo evidence',
     evidenceTag: 'Evidence',
+    pairs: 'Side by side',
     pairsOf: '{{area}}, side by side',
     time: 'Time: {{value}}',
     location: 'Location: {{value}}',

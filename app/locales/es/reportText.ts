@@ -71,6 +71,7 @@ export const reportText: typeof english = {
     photographs: { all: 'Fotografías', others: 'Otras fotografías' },
     evidence: 'Evidencia fotográfica',
     evidenceTag: 'Evidencia',
+    pairs: 'Lado a lado',
     pairsOf: '{{area}}, lado a lado',
     time: 'Fecha y hora: {{value}}',
     location: 'Ubicación: {{value}}',

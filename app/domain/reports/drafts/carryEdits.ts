@@ -1,6 +1,7 @@
 import type { TextEdit, WrittenText } from '../../records/report';
+import { foldText } from '../../text';
 import { applyChanges, lineChanges, type LineChange } from './lineChanges';
-import { renumberPhotos } from './renumber';
+import { citesLostPhoto, renumberPhotos } from './renumber';
 
 export interface Body {
   /** The user's edits on today's text. Where the two clash, it has the app's lines, so it is safe to show. */
@@ -34,7 +35,19 @@ function stretchesOf(byUser: LineChange[], byRecords: LineChange[]): Stretch[] {
   return stretches;
 }
 
-const bareWords = (text: string) => ` ${text.replace(/[^\p{L}\p{N}]+/gu, ' ').trim()} `;
+const bareWords = (text: string) => ` ${foldText(text.replace(/[^\p{L}\p{N}]+/gu, ' '))} `;
+
+const holdsAny = (phrases: readonly string[]) => (line: string) =>
+  phrases.some((phrase) => bareWords(line).includes(phrase));
+
+/** The quoted words of these records, line by line, that the text had and has no more. */
+function withdrawnPhrases(ids: readonly string[], basis: WrittenText, written: WrittenText): string[] {
+  const stillWritten = bareWords(written.text);
+  return ids
+    .filter((id) => basis.quotes[id] !== written.quotes[id])
+    .flatMap((id) => basis.quotes[id]?.split('\n').map(bareWords) ?? [])
+    .filter((phrase) => phrase.trim() && !stillWritten.includes(phrase));
+}
 
 /**
  * Carries a user's edits over to the text that the records give now. Lines that they never touched follow
@@ -45,47 +58,38 @@ export function carryEdits(
   written: WrittenText,
   privateIds: readonly string[],
 ): Body {
-  if (basis.text === written.text && basis.photoIds.join() === written.photoIds.join())
+  if (JSON.stringify(basis) === JSON.stringify(written))
     return { text, clashingLines: [], textKeepingClashes: text };
 
-  const original = basis.text.split('\n');
-  const phrasesOf = (ids: readonly string[]) =>
-    ids
-      .flatMap((id) => basis.quotes[id]?.split('\n') ?? [])
-      .map(bareWords)
-      .filter((phrase) => phrase.trim());
-  const stillWritten = bareWords(written.text);
-  const withdrawn = phrasesOf(
-    Object.keys(basis.quotes).filter((id) => basis.quotes[id] !== written.quotes[id]),
-  ).filter((phrase) => !stillWritten.includes(phrase));
-  const secrets = phrasesOf(privateIds);
-  const holdsAny = (phrases: string[]) => (line: string) =>
-    phrases.some((phrase) => bareWords(line).includes(phrase));
-  const renumbered = (line: string) => renumberPhotos(line, basis.photoIds, written.photoIds);
-  const isOutdated = (line: string) => renumbered(line).citesLostPhoto || holdsAny(withdrawn)(line);
+  const renumbered = (old: string) => renumberPhotos(old, basis.photoIds, written.photoIds).split('\n');
+  const original = renumbered(basis.text);
+  const asTyped = new Set(text.split('\n'));
+  const isWithdrawn = holdsAny(withdrawnPhrases(Object.keys(basis.quotes), basis, written));
+  const isSecret = holdsAny(withdrawnPhrases(privateIds, basis, written));
+  const isOutdated = (line: string) => isWithdrawn(line) || (citesLostPhoto(line) && !asTyped.has(line));
 
-  const outcomes = stretchesOf(
-    lineChanges(original, text.split('\n')),
+  const stretches = stretchesOf(
+    lineChanges(original, renumbered(text)),
     lineChanges(original, written.text.split('\n')),
-  ).map(({ start, end, byUser, byRecords }) => {
-    const mine = applyChanges(original, byUser, start, end);
-    const fresh = applyChanges(original, byRecords, start, end);
+  );
+  const outcomes = stretches.map(({ start, end, byUser, byRecords }) => {
+    const kept = applyChanges(original, byUser, start, end);
     const typed = byUser.flatMap(({ lines }) => lines).filter((line) => line.trim());
-    const kept = mine.map((line) => renumbered(line).text);
-    if (byRecords.length === 0) {
-      const safe = mine.filter((line) => !isOutdated(line)).map((line) => renumbered(line).text);
-      return { start, end, safe, kept, clashing: typed.filter(isOutdated) };
-    }
-    if (typed.length > 0) return { start, end, safe: fresh, kept, clashing: typed };
-    // What the user took out stays out, also when its photo number has changed.
-    const takenOut = new Set(
-      byUser
-        .flatMap((change) => original.slice(change.start, change.end))
-        .map((line) => renumbered(line).text),
-    );
-    const isAllOut = byUser.length > 0 && mine.length === 0 && fresh.length <= end - start;
-    const lines = isAllOut ? [] : fresh.filter((line) => !line || !takenOut.has(line));
-    return { start, end, safe: lines, kept: lines, clashing: [] };
+    if (byRecords.length === 0)
+      return {
+        start,
+        end,
+        kept,
+        safe: kept.filter((line) => !isOutdated(line)),
+        clashing: typed.filter(isOutdated),
+      };
+
+    const fresh = applyChanges(original, byRecords, start, end);
+    if (typed.length > 0 && kept.join() !== fresh.join())
+      return { start, end, kept, safe: fresh, clashing: typed };
+    // A line that the user took out stays out when the records reword it.
+    const lines = byUser.length > 0 && kept.length === 0 && fresh.length <= end - start ? [] : fresh;
+    return { start, end, kept: lines, safe: lines, clashing: [] };
   });
 
   const textWith = (side: 'safe' | 'kept') =>
@@ -95,7 +99,7 @@ export function carryEdits(
     ).join('\n');
   const wouldLeak = outcomes.some(
     ({ start, end, clashing }) =>
-      clashing.length > 0 && [...original.slice(start, end), ...clashing].some(holdsAny(secrets)),
+      clashing.length > 0 && [...original.slice(start, end), ...clashing].some(isSecret),
   );
   return {
     text: textWith('safe'),

@@ -1,6 +1,5 @@
 import { BYTE_ORDER_MARK, writeCsv, type CsvCell } from '../../csv';
-import type { Facts, ItemFact, PhotoFact, Provenance } from '../facts';
-import { hoursOf } from '../voices/gc';
+import { hoursOf, type Facts, type ItemFact, type PhotoFact, type Provenance } from '../facts';
 import { degreesText } from '../voices/inspector';
 import type { Wording } from '../wording';
 import { titleOf } from './titles';

@@ -15,8 +15,16 @@ import { INKS } from '../../print/styles';
 import { table } from '../../print/table';
 import { readBody, type Section } from '../body';
 import type { ComposedReport } from '../compose';
-import { daysOf, doneItems, isOneDay, notesOfKind, openItems, type Facts } from '../facts';
-import { headcountOf, hoursOf } from '../voices/gc';
+import {
+  daysOf,
+  doneItems,
+  headcountOf,
+  hoursOf,
+  isOneDay,
+  notesOfKind,
+  openItems,
+  type Facts,
+} from '../facts';
 import { joined, type Wording } from '../wording';
 import { FIGURE_STYLES, type Picture } from './figures';
 import { galleryOf } from './gallery';

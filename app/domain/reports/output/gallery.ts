@@ -29,9 +29,10 @@ function captionOf(photo: PhotoFact, facts: Facts, wording: Wording): Omit<Figur
           say('gallery.time', { value: when(photo, 'long') }),
           say('gallery.location', { value: placeText(provenance, wording) }),
           say('gallery.source', { value: say(`inspector.source.${provenance.source}`) }),
-          ...(provenance.sha256 ? [say('gallery.hash'), provenance.sha256] : []),
+          ...(provenance.sha256 ? [say('gallery.hash')] : []),
         ]
       : [capitalized(when(photo, photo.time ? 'medium' : 'long'))],
+    hash: provenance?.sha256 ?? null,
     remarks: [
       ...(note && !items.some(({ text }) => text === note) ? [own(note)] : []),
       ...items.map(({ number, text, doneOn }) => {
@@ -61,15 +62,15 @@ export function galleryOf(facts: Facts, wording: Wording, pictures: ReadonlyMap<
     ...group(
       say('gallery.evidence'),
       change?.evidence.filter((photo) => !paired.includes(photo)) ?? [],
-      'two',
+      'large',
     ),
     ...pairsByArea(facts).flatMap(({ area, pairs: some }) =>
-      group(area ? say('gallery.pairsOf', { area }) : say('client.sideBySide'), some.flat(), 'two'),
+      group(area ? say('gallery.pairsOf', { area }) : say('gallery.pairs'), some.flat(), 'pairs'),
     ),
   ];
   const isContactSheet = audience !== 'client' && unshown.size > 4;
   const title = leading.length > 0 ? 'others' : 'all';
   return audience === 'inspector'
     ? [...leading, ...group(say(`gallery.photographs.${title}`), photos, 'beside')]
-    : [...leading, ...group(say(`gallery.photos.${title}`), photos, isContactSheet ? 'three' : 'two')];
+    : [...leading, ...group(say(`gallery.photos.${title}`), photos, isContactSheet ? 'small' : 'large')];
 }

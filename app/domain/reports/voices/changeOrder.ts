@@ -102,7 +102,7 @@ export const writeChangeOrder: Writer = (facts, wording) => {
   const background = BACKGROUNDS[facts.template](facts, wording);
   if (!change) return [prose(sentences(say('change.none', { job: job.name }))), ...background];
 
-  const parties = { company: company.name, client: job.clientName, job: job.name };
+  const parties = { company: company.name, client: job.clientName, job: joined(', ', job.name, job.address) };
   return [
     prose(
       sentences(
@@ -121,7 +121,7 @@ export const writeChangeOrder: Writer = (facts, wording) => {
         ),
       ),
     ),
-    section(say('change.terms'), [terms(change, wording)]),
     ...background,
+    section(say('change.terms'), [terms(change, wording)]),
   ];
 };

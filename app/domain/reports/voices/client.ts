@@ -16,7 +16,7 @@ import {
 import { capitalized, joined, sentences, withAside, type Wording } from '../wording';
 import { highlightsOf, pairsByArea, type TemplateWriters, type Writer } from './voice';
 
-const MOST_HIGHLIGHTS_PER_AREA = 3;
+const MOST_HIGHLIGHTS_PER_AREA = 4;
 
 const wordsOf = (notes: readonly NoteFact[]) => sentences(...notes.map(({ text }) => text));
 
@@ -67,21 +67,27 @@ function needs(notes: readonly NoteFact[], wording: Wording) {
 function workAndPhotos(facts: Facts, wording: Wording) {
   const { say } = wording;
   const work = notesOfKind(facts, 'work');
-  const workLines = (notes: NoteFact[]) => (isOneDay(facts) ? [wordsOf(notes)] : dayByDay(notes, wording));
+  const general = work.filter(({ area }) => !area);
   const areas = byArea(work.filter(({ area }) => area));
-  const elsewhere = facts.photos.filter((photo) => !areas.some(([area]) => area === photo.area));
+  // A punch item's photo is cited beside its item.
+  const photos = loosePhotos(facts);
+  const elsewhere = photos.filter((photo) => !areas.some(([area]) => area === photo.area));
   return [
-    section(say('client.work'), workLines(work.filter(({ area }) => !area))),
-    ...areas.map(([area, notes]) => {
-      const photos = facts.photos.filter((photo) => photo.area === area);
-      const tour = tourOf(photos, wording);
-      return section(area, [
-        ...workLines(notes),
-        photos.some(({ note }) => note) ? say('client.inPhotos', { tour }) : tour,
-      ]);
-    }),
+    section(say('client.work'), isOneDay(facts) ? noteLines(general, wording) : dayByDay(general, wording)),
+    ...areas.map(([area, notes]) =>
+      section(area, [
+        ...(isOneDay(facts) ? [point(say('client.work'), wordsOf(notes))] : dayByDay(notes, wording)),
+        point(
+          say('client.inPhotos'),
+          tourOf(
+            photos.filter((photo) => photo.area === area),
+            wording,
+          ),
+        ),
+      ]),
+    ),
     section(
-      say(elsewhere.length < facts.photos.length ? 'client.morePhotos' : 'client.photos'),
+      say(elsewhere.length < photos.length ? 'client.morePhotos' : 'client.photos'),
       tourByArea(elsewhere, wording),
     ),
   ];
@@ -152,11 +158,18 @@ const TEMPLATES: TemplateWriters = {
               photos.length > 0 && say('client.photosFollow', counted(photos)),
             ),
       ),
-      ...pairsByArea(facts).map(({ area, pairs: group, work }) =>
-        section(area ?? say('client.sideBySide'), [
-          sentences(...group.map(comparison), work.length > 0 && say('client.inBetween')),
-          ...dayByDay(work, wording),
-        ]),
+      section(
+        say('client.thenAndNow'),
+        pairsByArea(facts).flatMap(({ area, pairs: group }) =>
+          group.map((pair) => point(area, comparison(pair))),
+        ),
+      ),
+      section(
+        say('client.inBetween'),
+        dayByDay(
+          facts.notes.map((note) => ({ ...note, text: withAside(note.text, note.area) })),
+          wording,
+        ),
       ),
       section(say(pairs.length > 0 ? 'client.morePhotos' : 'client.photos'), tourByArea(loose, wording)),
     ];
@@ -171,7 +184,7 @@ const TEMPLATES: TemplateWriters = {
           say('client.punchList', { day: day(facts.range.end, 'spoken') }),
           facts.items.length === 0 && say('client.emptyList'),
           done.length > 0 && say('client.doneCount', counted(done)),
-          facts.items.length > 0 && capitalized(say('client.openCount', counted(open))),
+          facts.items.length > 0 && say('client.openCount', counted(open)),
         ),
       ),
       needs(notesOfKind(facts, 'need'), wording),
@@ -183,7 +196,11 @@ const TEMPLATES: TemplateWriters = {
   },
 
   photoLog({ photos, range }, wording) {
-    const { say, dates, datesOf, counted } = wording;
+    const { say, day, dates, datesOf, counted } = wording;
+    const storyOf = (some: PhotoFact[]) =>
+      [...groupBy(some, (photo) => photo.day)].map(([date, ofDay]) =>
+        point(capitalized(day(date, 'spoken')), tourOf(ofDay, wording)),
+      );
     if (photos.length === 0) return [prose(say('client.noNews', dates(range, 'spoken')))];
     return [
       prose(
@@ -192,7 +209,14 @@ const TEMPLATES: TemplateWriters = {
           areasOf(photos).length > 1 && say('client.albumOrder'),
         ),
       ),
-      section(say('client.photos'), tourByArea(photos, wording)),
+      ...(daysOf(photos).length === 1
+        ? [section(say('client.photos'), tourByArea(photos, wording))]
+        : byArea(photos).map(([area, group]) =>
+            section(
+              area ?? say(group.length < photos.length ? 'client.otherPhotos' : 'client.photos'),
+              storyOf(group),
+            ),
+          )),
     ];
   },
 };
@@ -200,7 +224,9 @@ const TEMPLATES: TemplateWriters = {
 /** A short letter: what we need, what happened in each area, and what comes next. */
 export const writeForClient: Writer = (facts, wording) => {
   const { say } = wording;
-  const { job, company, template } = facts;
+  const { job, company, photos, notes, items } = facts;
+  const hasOnlyPhotos = photos.length > 0 && notes.length + items.length === 0;
+  const template = facts.template === 'daily' && hasOnlyPhotos ? 'photoLog' : facts.template;
   return [
     prose(job.clientName ? say('client.helloName', { name: job.clientName }) : say('client.hello')),
     ...TEMPLATES[template](facts, wording),

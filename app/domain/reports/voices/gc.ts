@@ -1,30 +1,35 @@
-import { daysBetween } from '../../calendar';
-import { groupBy, sumOf } from '../../collections';
-import { hundredthsText } from '../../payroll/hours';
+import type { Day } from '../../calendar';
+import { groupBy } from '../../collections';
 import { byArea } from '../areas';
 import { point, prose, section } from '../body';
 import {
   daysOf,
   doneItems,
+  headcountOf,
+  hoursOf,
   isOneDay,
   loosePhotos,
   notesOfKind,
   openItems,
   type CrewDay,
   type Facts,
-  type NoteFact,
   type PhotoFact,
 } from '../facts';
 import { capitalized, joined, sentences, withAside, type Wording } from '../wording';
-import { highlightsOf, pairsByArea, type TemplateWriters, type Writer } from './voice';
-
-const LOGGED_KINDS = ['weather', 'work', 'delivery', 'reading', 'delay', 'need'] as const;
-const MOST_PHOTO_NOTES = 6;
-
-export const hoursOf = (crewDays: readonly CrewDay[]) =>
-  hundredthsText(sumOf(crewDays, ({ hundredths }) => hundredths));
-export const headcountOf = (crewDays: readonly CrewDay[]) =>
-  new Set(crewDays.map(({ crewId }) => crewId)).size;
+import {
+  damageIn,
+  HOLDUP_KINDS,
+  logLines,
+  noteLine,
+  notesSection,
+  photoLines,
+  photoNoteLine,
+  photoText,
+  punchSections,
+  shiftLine,
+  WORK_KINDS,
+} from './gcLines';
+import { pairsByArea, type TemplateWriters, type Writer } from './voice';
 
 const manpower = (crewDays: readonly CrewDay[], { say }: Wording) =>
   crewDays.length > 0 && say('gc.manpower', { count: headcountOf(crewDays), hours: hoursOf(crewDays) });
@@ -45,84 +50,40 @@ function summary(facts: Facts, wording: Wording, lead: string | false, tail?: st
   );
 }
 
-function crewLine(crewDays: readonly CrewDay[], { say, format }: Wording, withShifts: boolean) {
-  const shiftsOf = ({ shifts }: CrewDay) =>
-    withShifts ? shifts.map((shift) => shift.map(format.clockTime).join('–')).join(', ') : '';
-  const groups = [...groupBy(crewDays, shiftsOf)].map(([shifts, people]) =>
-    joined(
-      ' ',
-      people.map((person) => `${person.name} ${hoursOf([person])}`).join(', '),
-      shifts && `(${shifts})`,
+const on = <Item extends { day: Day }>(date: Day, items: Item[]) => items.filter(({ day }) => day === date);
+
+const dayHeading = (date: Day, { crewDays }: Facts, wording: Wording) =>
+  joined(' · ', capitalized(wording.day(date, 'short')), manpower(on(date, crewDays), wording));
+
+function oneDay({ crewDays, notes, photos }: Facts, wording: Wording) {
+  const { say } = wording;
+  return [
+    section(
+      say('gc.crew'),
+      crewDays.map((person) => shiftLine(person, wording)),
     ),
-  );
-  return point(say('gc.crew'), sentences(groups.join('; ')));
+    section(say('gc.holdups'), logLines(notes, HOLDUP_KINDS, wording)),
+    section(say('gc.log'), [
+      ...logLines(notes, WORK_KINDS, wording),
+      ...photoLines(
+        photos,
+        photos.filter(({ category }) => category !== 'punch'),
+        wording,
+      ),
+    ]),
+  ];
 }
 
-const noteLine = ({ area, text }: NoteFact, label?: string) =>
-  point(joined(', ', label, area), sentences(text));
-
-function photoNoteLine(photo: PhotoFact, { category, photoNumbers, when }: Wording, dated = false) {
-  const aside = joined(', ', photoNumbers([photo]), when(photo, dated ? 'monthDay' : null));
-  return point(
-    joined(', ', category(photo), photo.area),
-    photo.note ? withAside(photo.note, aside) : sentences(capitalized(aside)),
-  );
-}
-
-const damageIn = (photos: readonly PhotoFact[]) => photos.filter(({ category }) => category === 'damage');
-
-function photoIndex(photos: readonly PhotoFact[], { numbered }: Wording): string {
-  return sentences(
-    byArea(photos)
-      .map(([area, group]) => joined(' ', numbered(group).numbers, area && `(${area})`))
-      .join('; '),
-  );
-}
-
-function punchSections(facts: Facts, { say, day, photoNumbers }: Wording) {
-  const lines = (items: Facts['items']) =>
-    items.map(({ number, text, photo, listedOn, doneOn }) => {
-      const age = say('gc.listed', {
-        day: day(listedOn, 'monthDay'),
-        count: daysBetween(listedOn, facts.range.end),
-      });
-      const status = doneOn ? !isOneDay(facts) && day(doneOn, 'monthDay') : age;
-      const label = facts.template === 'punch' && joined(', ', `#${number}`, photo?.area);
-      return point(
-        label,
-        withAside(text, joined('; ', status, photo && photoNumbers([photo]))),
-        doneOn ? 'done' : 'open',
-      );
-    });
-  return [section(say('gc.open'), lines(openItems(facts))), section(say('gc.done'), lines(doneItems(facts)))];
-}
-
-function notesSection(facts: Facts, { say, day }: Wording, kind: 'next' | 'need') {
-  const notes = notesOfKind(facts, kind);
-  const earlier = notes.find((note) => note.day !== facts.range.end);
-  const heading = earlier ? say('gc.nextAsOf', { day: day(earlier.day, 'monthDay') }) : say(`note.${kind}`);
-  return section(
-    heading,
-    notes.map((note) => noteLine(note)),
-  );
-}
-
-/** A section for each day that has anything, headed by its headcount and hours. */
-function dayLog(
-  facts: Facts,
-  wording: Wording,
-  days: string[],
-  linesFor: (day: Pick<Facts, 'photos' | 'notes' | 'crewDays'>) => ReturnType<typeof point>[],
-) {
-  const on = <Item extends { day: string }>(date: string, items: Item[]) =>
-    items.filter(({ day }) => day === date);
-  return days.map((date) => {
-    const crewDays = on(date, facts.crewDays);
-    const heading = joined(' · ', capitalized(wording.day(date, 'short')), manpower(crewDays, wording));
-    return section(
-      isOneDay(facts) ? wording.say('gc.log') : heading,
-      linesFor({ crewDays, photos: on(date, facts.photos), notes: on(date, facts.notes) }),
-    );
+function dayByDay(facts: Facts, wording: Wording) {
+  return daysOf(facts.crewDays, facts.notes, facts.photos).map((date) => {
+    const [notes, photos] = [on(date, facts.notes), on(date, facts.photos)];
+    const crew = on(date, facts.crewDays).map((person) => `${person.name} ${hoursOf([person])}`);
+    return section(dayHeading(date, facts, wording), [
+      point(wording.say('gc.crew'), sentences(crew.join(', '))),
+      ...logLines(notes, WORK_KINDS, wording),
+      ...logLines(notes, HOLDUP_KINDS, wording),
+      ...photoLines(photos, notes.length > 0 ? damageIn(photos) : photos, wording),
+    ]);
   });
 }
 
@@ -138,26 +99,7 @@ const TEMPLATES: TemplateWriters = {
     );
     return [
       summary(facts, wording, false, inTheWay),
-      ...dayLog(
-        facts,
-        wording,
-        daysOf(facts.crewDays, facts.notes, facts.photos),
-        ({ crewDays, notes, photos }) => {
-          const told = highlightsOf(
-            isOneDay(facts) || notes.length === 0 ? photos : damageIn(photos),
-            MOST_PHOTO_NOTES,
-          );
-          const untold = photos.filter((photo) => !told.includes(photo));
-          return [
-            crewLine(crewDays, wording, isOneDay(facts)),
-            ...LOGGED_KINDS.flatMap((kind) =>
-              notes.filter((note) => note.kind === kind).map((note) => noteLine(note, say(`note.${kind}`))),
-            ),
-            ...told.map((photo) => photoNoteLine(photo, wording)),
-            point(say(told.length > 0 ? 'gc.otherPhotos' : 'gc.photos'), photoIndex(untold, wording)),
-          ];
-        },
-      ),
+      ...(isOneDay(facts) ? oneDay : dayByDay)(facts, wording),
       ...punchSections(facts, wording),
       notesSection(facts, wording, 'next'),
     ];
@@ -165,16 +107,19 @@ const TEMPLATES: TemplateWriters = {
 
   beforeAfter(facts, wording) {
     const { say, day, when, category, photoNumbers } = wording;
-    const side = (photo: PhotoFact) => `${category(photo)}, ${when(photo, 'monthDay')}`;
+    const side = (photo: PhotoFact) =>
+      withAside(`${category(photo)}, ${when(photo, 'monthDay')}`, photoNumbers([photo]));
     return [
       summary(facts, wording, say('gc.pairCount', { count: facts.pairs.length })),
-      ...pairsByArea(facts).map(({ area, pairs, work }) =>
-        section(area ?? say('noArea'), [
-          ...pairs.map((pair) => point(capitalized(photoNumbers(pair)), sentences(...pair.map(side)))),
-          ...work.map((note) =>
-            point(`${say('note.work')}, ${day(note.day, 'monthDay')}`, sentences(note.text)),
-          ),
-        ]),
+      section(
+        say('gc.pairs'),
+        pairsByArea(facts).flatMap(({ area, pairs }) =>
+          pairs.map((pair) => point(area, sentences(...pair.map(side)))),
+        ),
+      ),
+      section(
+        say('gc.workBetween'),
+        facts.notes.map((note) => noteLine(note, day(note.day, 'monthDay'))),
       ),
       section(
         say('gc.unpaired'),
@@ -206,6 +151,14 @@ const TEMPLATES: TemplateWriters = {
   photoLog(facts, wording) {
     const { say, category, photoNumbers } = wording;
     const damage = damageIn(facts.photos);
+    const byCategory = (photos: PhotoFact[]) =>
+      sentences(
+        capitalized(
+          [...groupBy(photos, category)]
+            .map(([kind, some]) => `${photoNumbers(some)} (${kind.toLowerCase()})`)
+            .join(', '),
+        ),
+      );
     const tally = joined(
       ', ',
       say('gc.photoCount', { count: facts.photos.length }),
@@ -215,16 +168,12 @@ const TEMPLATES: TemplateWriters = {
       summary(facts, wording, tally),
       section(
         say('gc.flagged'),
-        damage.map((photo) => photoNoteLine(photo, wording, !isOneDay(facts))),
+        damage.map((photo) => point(photo.area, photoText(photo, wording, !isOneDay(facts)))),
       ),
-      ...dayLog(facts, wording, daysOf(facts.photos), ({ photos }) =>
-        byArea(photos).map(([area, group]) =>
-          point(
-            area,
-            sentences(
-              ...[...groupBy(group, category)].map(([name, some]) => `${name}, ${photoNumbers(some)}`),
-            ),
-          ),
+      ...daysOf(facts.photos).map((date) =>
+        section(
+          isOneDay(facts) ? say('gc.log') : dayHeading(date, facts, wording),
+          byArea(on(date, facts.photos)).map(([area, group]) => point(area, byCategory(group))),
         ),
       ),
     ];

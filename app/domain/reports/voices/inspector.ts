@@ -12,7 +12,7 @@ import {
   type PhotoFact,
   type Provenance,
 } from '../facts';
-import { capitalized, joined, quoted, sentences, type Wording } from '../wording';
+import { capitalized, joined, quoted, sentences, withAside, type Wording } from '../wording';
 import { pairsByArea, type TemplateWriters, type Writer } from './voice';
 
 // Past this, a list would only repeat pages of captions.
@@ -37,14 +37,15 @@ function photoLines(photos: readonly PhotoFact[], facts: Facts, wording: Wording
     ];
   return photos.map((photo) => {
     const { area, note, provenance } = photo;
-    const particulars = sentences(
-      area ? `${area}, ${category(photo).toLowerCase()}` : category(photo),
-      capitalized(when(photo, dated ? 'long' : null)),
+    const subject = sentences(area ? `${area}, ${category(photo).toLowerCase()}` : category(photo));
+    const particulars = joined(
+      ' · ',
+      capitalized(when(photo, dated ? 'medium' : null)),
       provenance && placeText(provenance, wording),
       provenance && say(`inspector.source.${provenance.source}`),
       provenance?.sha256 && `SHA-256 ${provenance.sha256.slice(0, HASH_DIGITS_LISTED)}…`,
     );
-    return point(label([photo]), joined(' ', particulars, quoted(note)));
+    return point(label([photo]), `${joined(' ', subject, quoted(note))}\n${particulars}`);
   });
 }
 
@@ -54,7 +55,7 @@ function entryLines(notes: readonly NoteFact[], { say, day }: Wording, dated: bo
       .filter((note) => note.kind === kind)
       .map((note) =>
         point(
-          joined(', ', say(`note.${kind}`), dated ? day(note.day, 'long') : note.area),
+          joined(', ', say(`note.${kind}`), note.area, dated && day(note.day, 'long')),
           quoted(note.text),
         ),
       ),
@@ -64,12 +65,13 @@ function entryLines(notes: readonly NoteFact[], { say, day }: Wording, dated: bo
 function itemSections(facts: Facts, { say, day, numbered }: Wording) {
   const lines = (items: Facts['items']) =>
     items.map(({ number, text, listedOn, doneOn, photo }) => {
-      const history = sentences(
+      const history = joined(
+        '; ',
         say('inspector.listedOn', { day: day(listedOn, 'long') }),
         doneOn && say('inspector.doneOn', { day: day(doneOn, 'long') }),
-        photo && say('inspector.see', numbered([photo])),
+        photo && say('inspector.photographs', numbered([photo])),
       );
-      return point(say('item', { number }), `${quoted(text)} ${history}`);
+      return point(say('item', { number }), withAside(quoted(text), history));
     });
   return [
     section(say('inspector.open'), lines(openItems(facts))),
@@ -102,13 +104,11 @@ const TEMPLATES: TemplateWriters = {
     const { say, counted } = wording;
     return [
       prose(facts.photos.length > 0 && say('inspector.pairing', counted(facts.pairs))),
-      ...pairsByArea(facts).map(({ area, pairs, work }) =>
-        section(area ?? say('noArea'), [
-          ...photoLines(pairs.flat(), facts, wording, true),
-          ...entryLines(work, wording, true),
-        ]),
+      ...pairsByArea(facts).map(({ area, pairs }) =>
+        section(area ?? say('noArea'), photoLines(pairs.flat(), facts, wording, true)),
       ),
       section(say('inspector.unpaired'), photoLines(loosePhotos(facts), facts, wording, true)),
+      section(say('inspector.entries'), entryLines(facts.notes, wording, true)),
     ];
   },
 
@@ -148,10 +148,10 @@ function opening({ company, job, range, photos, notes, items }: Facts, wording: 
   return prose(
     sentences(
       say('inspector.keptBy', { company: company.name, site }),
-      say('inspector.dates', dates(range, 'long')),
-      holdings.length > 0
-        ? say('inspector.holds', { holdings: list(holdings) })
-        : say('inspector.holdsNothing'),
+      say(holdings.length > 0 ? 'inspector.holds' : 'inspector.holdsNothing', {
+        ...dates(range, 'long'),
+        holdings: list(holdings),
+      }),
       imported || (photos.length > 0 && say('inspector.allFromCamera', { count: photos.length })),
       about('unlocated', ({ provenance }) => !provenance?.place),
       about('undated', ({ isFileDate }) => isFileDate),

@@ -8,16 +8,9 @@ export type Writer = (facts: Facts, wording: Wording) => Section[];
 
 export type TemplateWriters = Record<ReportTemplate, Writer>;
 
-/** Each area's pairs, with the work noted there. */
-export function pairsByArea({ pairs, notes }: Facts) {
-  const unplaced = new Set(notes);
-  return byArea(pairs.map((pair) => ({ area: pair[1].area ?? pair[0].area, pair }))).map(([area, group]) => {
-    const photos = group.flatMap(({ pair }) => pair);
-    const work = notes.filter(
-      (note) => photos.some((photo) => photo.area === note.area) && unplaced.delete(note),
-    );
-    return { area, pairs: group.map(({ pair }) => pair), work };
-  });
+export function pairsByArea({ pairs }: Facts) {
+  const located = pairs.map((pair) => ({ area: pair[1].area ?? pair[0].area, pair }));
+  return byArea(located).map(([area, group]) => ({ area, pairs: group.map(({ pair }) => pair) }));
 }
 
 /** The few photos whose notes are worth repeating in the text. Every note is in its caption. */
