@@ -52,6 +52,7 @@ export function androidFolder(root: Directory): Folder {
   async function remove(path: string): Promise<void> {
     const [parent, entry] = [await entryAt(splitPath(path).parent), await entryAt(path)];
     if (entry && parent instanceof Directory) (await listingOf(parent)).delete(entry);
+    if (entry instanceof Directory) listings.clear();
   }
 
   return withPlainProblems({

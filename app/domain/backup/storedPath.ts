@@ -9,6 +9,7 @@ export const isPlainName = (name: string) => /^[^./\\%:\x00-\x20][^/\\%:\x00-\x1
 
 /** Whether a restored record may name this path: a file in app storage, and none of the app's own. */
 export function isStoredPath(path: string): boolean {
-  const names = path.toLowerCase().split('/');
+  // Through upper case too, which folds letters as a drive that ignores case does.
+  const names = path.toUpperCase().toLowerCase().split('/');
   return names.every(isPlainName) && !OUR_OWN_FOLDERS.includes(names[0] ?? '') && /\.\w+$/.test(path);
 }

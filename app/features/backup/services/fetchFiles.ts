@@ -1,9 +1,11 @@
+import { isDatabaseOpen } from '@/database/connection';
 import type { IncomingRecords } from '@/database/incoming';
 import type { NamedFile } from '@/database/snapshot';
 import { files } from '@/device/files';
 import { sha256 } from '@/device/sha256';
 import { joinPath, splitPath, type Step } from '@/domain/backup/folder';
 import type { Download } from '@/domain/backup/reader';
+import { clearDeletedPhotos } from '@/features/photos/services/deletePhotos';
 import { noteFiles } from './setAside';
 import { readIfThere } from './storedFiles';
 
@@ -21,6 +23,8 @@ export async function fetchFiles(
   download: Download,
   step: Step,
 ): Promise<NamedFile[]> {
+  // Or a file could be found here now, and be cleared a moment later.
+  if (isDatabaseOpen()) await clearDeletedPhotos();
   const named = await incoming.listFiles();
   const bad: NamedFile[] = [];
   const wanted: { file: NamedFile; target: string }[] = [];

@@ -16,8 +16,7 @@ export interface RestoreQuestions {
   acceptBadFiles(bad: NamedFile[], findPhoto: IncomingRecords['findPhoto']): Promise<boolean>;
 }
 
-/** The value is what was set aside, if the phone had records. */
-export type RestoreResult = Result<SetAside | null, Damage | { kind: 'declined' }>;
+export type RestoreResult = Result<null, Damage | { kind: 'declined' }>;
 
 function checkAndSwap(download: Download, questions: RestoreQuestions, step: Step): Promise<RestoreResult> {
   return withIncomingRecords(download.database, async (incoming): Promise<RestoreResult> => {
@@ -32,11 +31,10 @@ function checkAndSwap(download: Download, questions: RestoreQuestions, step: Ste
     // A photo without its file still has a time, a place and a note. A logo has nothing.
     for (const file of bad) if (file.table === 'company') await incoming.setPath(file, null);
 
-    let replaced: SetAside | null = null;
     await noteRestore();
-    await incoming.swapIn(async (outgoing) => void (replaced = await setAside(outgoing)));
+    await incoming.swapIn(setAside);
     usePreferences.setState(download.settings);
-    return accept(replaced);
+    return accept(null);
   });
 }
 

@@ -30,12 +30,11 @@ export async function noteFiles(named: NamedFile[]): Promise<string> {
   return id;
 }
 
-export async function setAside({ about, database, files: named }: Snapshot): Promise<SetAside> {
+export async function setAside({ about, database, files: named }: Snapshot): Promise<void> {
   const id = await noteFiles(named);
-  const entry = { ...about, id, at: Date.now(), settings: usePreferences.getState() };
+  const entry: SetAside = { ...about, id, at: Date.now(), settings: usePreferences.getState() };
   await files.write(pathOf(id, 'records.db'), database);
   await files.write(pathOf(id, 'about.json'), JSON.stringify(entry));
-  return entry;
 }
 
 /** Latest first. */
