@@ -7,9 +7,14 @@ import { confirmDiscard, showFailure } from '@/store/dialogs';
 import { optionalLine, optionalNote } from '@/utils/inputs';
 import { describePhotos } from './services/editPhotos';
 
-const WORDS = z.object({ area: optionalLine(), note: optionalNote() });
+// The id is part of the form, so that words typed for one photo can never be saved to the next.
+const WORDS = z.object({ id: z.string(), area: optionalLine(), note: optionalNote() });
 
-const typedFrom = ({ area, note }: Pick<Photo, 'area' | 'note'>) => ({ area: area ?? '', note });
+const typedFrom = ({ id, area, note }: Pick<Photo, 'id' | 'area' | 'note'>) => ({
+  id,
+  area: area ?? '',
+  note,
+});
 
 /** The form for a photo's area and note. Leaving the screen saves it, like every other change there. */
 export function usePhotoWords(photo: Photo) {
@@ -26,7 +31,7 @@ export function usePhotoWords(photo: Photo) {
     if (!isDirty) return true;
     let saved = false;
     await handleSubmit(async (words) => {
-      await describePhotos(photo.jobId, [photo.id], words);
+      await describePhotos(photo.jobId, [words.id], words);
       reset(typedFrom(words));
       saved = true;
     })().catch(showFailure);

@@ -1,0 +1,167 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { lens } from 'expo-camera';
+import { gps, isWatching, standAt } from 'expo-location';
+import { launchApp, openTab, tap, type } from '@test/app';
+import { aJob, aPhoto, at, metersNorth, SITE } from '@test/records';
+import { seed, setClock } from '@test/seed';
+import { database } from '@/database/connection';
+import { files } from '@/device/files';
+import { useCrewMode } from '@/store/crewMode';
+
+const NOW = at('2027-01-05 09:00');
+const kitchen = aJob();
+const roof = aJob({ name: 'Roof', ...metersNorth(5000), lastActivityAt: NOW - 1 });
+
+const listPhotos = () => database().selectFrom('photo').selectAll().orderBy('rowid').execute();
+const expectPhotos = (photos) => waitFor(async () => expect(await listPhotos()).toMatchObject(photos));
+const getFix = (position) => act(async () => standAt(position));
+
+async function openCamera(records = { job: [kitchen, roof] }) {
+  setClock(NOW);
+  await seed(records);
+  await launchApp();
+  await openTab('Camera');
+}
+
+async function shoot(saved = '1 photo saved') {
+  await tap('Take photo');
+  await screen.findByText(saved);
+}
+
+test('check 4: a photo taken inside the Kitchen fence appears under Kitchen with its coordinates', async () => {
+  gps.position = { lat: 35.1236, lng: -97.5433, accuracyM: 8 };
+  await openCamera();
+  await screen.findByText("You're inside its fence");
+  await shoot();
+
+  await openTab('Jobs');
+  expect(lens.running).toBeNull();
+  await tap(/^Kitchen/);
+  await tap('Progress photo, Jan 5, 2027, 9:00 AM');
+  expect(await screen.findByText('35.12360, -97.54330 (±8 m)')).toBeTruthy();
+  expect(screen.getByText('Filed by location')).toBeTruthy();
+});
+
+test('twenty quick taps are twenty photos, also when the user leaves at once', async () => {
+  await openCamera();
+  let finishFirst;
+  const firstCapture = new Promise((resolve) => (finishFirst = resolve));
+  lens.whileCapturing = () => firstCapture;
+  const shutter = await screen.findByRole('button', { name: 'Take photo' });
+  await act(async () => Array.from({ length: 20 }, () => fireEvent.press(shutter)));
+  await openTab('Jobs');
+  await act(async () => finishFirst());
+
+  await expectPhotos(Array(20).fill({ jobId: kitchen.id, state: 'ready', ...SITE, accuracyM: 5 }));
+  const pictures = await Promise.all((await listPhotos()).map(({ filePath }) => files.readBase64(filePath)));
+  expect(new Set(pictures).size).toBe(20);
+  await screen.findByRole('tab', { name: 'Jobs', selected: true });
+});
+
+test('a fix moves the shots of the last 10 seconds, and one tap moves earlier ones without coordinates', async () => {
+  gps.position = { ...SITE, accuracyM: 400 };
+  await openCamera();
+  await screen.findByText('Last used · finding your location (±400 m)');
+  await shoot();
+  setClock(NOW + 11_000);
+  await shoot('2 photos saved');
+
+  await getFix(SITE);
+  await screen.findByText('1 photo moved to Kitchen');
+  const located = { jobId: kitchen.id, filedBy: 'fence', ...SITE };
+  await expectPhotos([{ jobId: roof.id, filedBy: 'lastUsed', lat: null }, located]);
+  await tap('Move 1 earlier photo to Kitchen');
+  await expectPhotos([{ jobId: kitchen.id, filedBy: 'hand', lat: null }, located]);
+});
+
+test('a late fix still reaches a shot after the user has left Camera', async () => {
+  gps.position = null;
+  await openCamera();
+  await shoot();
+  await openTab('Settings');
+  await getFix(SITE);
+  await expectPhotos([{ jobId: kitchen.id, filedBy: 'fence', ...SITE }]);
+  expect(isWatching()).toBe(false);
+});
+
+test('a pick beats the fence until the user leaves Camera', async () => {
+  gps.position = null;
+  await openCamera();
+  await tap('Switch job');
+  await tap('Roof', 'radio');
+  await shoot();
+  await getFix(SITE);
+  await screen.findByText('You picked it · 5.0 km away');
+
+  await openTab('Jobs');
+  await openTab('Camera');
+  await shoot();
+  await expectPhotos([
+    { jobId: roof.id, filedBy: 'hand', ...SITE },
+    { jobId: kitchen.id, filedBy: 'fence' },
+  ]);
+});
+
+test('outside every fence, a new job needs only a name and takes the shots just made', async () => {
+  gps.position = metersNorth(400);
+  await openCamera({ job: [kitchen] });
+  await screen.findByText('Last used · 400 m away');
+  await shoot();
+  await tap('New job here');
+  await type('Job name', ' Deck ');
+  await tap('Create job');
+  await screen.findByText("You're inside its fence");
+
+  const deck = await database().selectFrom('job').selectAll().where('name', '=', 'Deck').executeTakeFirst();
+  expect(deck).toMatchObject({ ...metersNorth(400), photoCount: 1 });
+});
+
+test('category and area hold between shots, and a note goes on the last one', async () => {
+  await openCamera({ job: [kitchen], photo: [aPhoto({ jobId: kitchen.id, area: 'Pantry' })] });
+  await tap('Flash off');
+  await tap('Zoom in');
+  expect(lens.running.flash).toBe('auto');
+  expect(lens.running.zoom).toBeGreaterThan(0);
+  await tap('Category: Progress');
+  await tap('Damage', 'radio');
+  await tap('Area');
+  await tap('Pantry', 'checkbox');
+  await shoot();
+  await shoot('2 photos saved');
+  await tap('Note on the last photo');
+  await type('Note', 'Soft subfloor');
+  await tap('Save');
+
+  const tags = { category: 'damage', area: 'Pantry' };
+  await expectPhotos([{}, { ...tags, note: '' }, { ...tags, note: 'Soft subfloor' }]);
+});
+
+test('Crew mode can shoot, but cannot add a job, open a photo or reach an earlier one', async () => {
+  useCrewMode.setState({ on: true });
+  gps.position = metersNorth(400);
+  await openCamera();
+  await shoot();
+  await screen.findByLabelText('Note on the last photo');
+  expect(screen.queryByLabelText(/New job here|Open the last photo/)).toBeNull();
+
+  await openTab('Time Clock');
+  await openTab('Camera');
+  expect(screen.queryByLabelText('Note on the last photo')).toBeNull();
+});
+
+test('the camera is asked for with a reason, and taking it away gets plain words', async () => {
+  Object.assign(lens, { permission: 'undetermined', starts: false });
+  await openCamera();
+  await tap('Allow camera');
+  await screen.findByText("The camera couldn't start");
+  lens.starts = true;
+  await tap('Try again');
+  await shoot();
+
+  lens.permission = 'denied';
+  await shoot("A photo wasn't taken");
+  await tap('OK');
+  await screen.findByText('The camera is off for this app');
+  expect(screen.getByLabelText('Open settings')).toBeTruthy();
+  await expectPhotos([{ state: 'ready' }]);
+});
