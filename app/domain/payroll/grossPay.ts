@@ -1,5 +1,5 @@
-import type { DayRange } from '../calendar';
-import { sumOf } from '../collections';
+import type { Day, DayRange } from '../calendar';
+import { groupBy, sumOf } from '../collections';
 import type { PayRate } from '../records/pay';
 import type { ClassifiedTime } from './overtime';
 import { rateOn } from './schedule';
@@ -13,15 +13,15 @@ export function estimateGrossPay(
   pieces: readonly ClassifiedTime[],
   rates: readonly PayRate[],
   period: DayRange,
-  workweeks: readonly DayRange[],
+  workweekStarts: ReadonlyMap<Day, Day>,
 ): number | null {
   const isRated = ({ day }: ClassifiedTime) => rateOn(rates, day) !== null;
   const isInPeriod = ({ day }: ClassifiedTime) => isWithin(period, day);
   const straightPay = ({ day, workedMinutes }: ClassifiedTime) => workedMinutes * (rateOn(rates, day) ?? 0);
   if (!pieces.filter(isInPeriod).every(isRated)) return null;
 
-  const centMinutes = sumOf(workweeks, (workweek) => {
-    const week = pieces.filter((piece) => isWithin(workweek, piece.day) && isRated(piece));
+  const workweeks = groupBy(pieces.filter(isRated), ({ day }) => workweekStarts.get(day));
+  const centMinutes = sumOf([...workweeks.values()], (week) => {
     const paid = week.filter(isInPeriod);
     const premiumMinutes = sumOf(paid, ({ minutes }) => minutes.overtime / 2 + minutes.doubleTime);
     const weekMinutes = sumOf(week, ({ workedMinutes }) => workedMinutes);

@@ -1,7 +1,7 @@
-import { daysIn, type Day, type DayRange } from '../calendar';
+import type { Day } from '../calendar';
 import { groupBy, sumOf } from '../collections';
-import type { HourKind } from '../records/pay';
-import { fullWeekOf, rulesOn, type RuleHistory } from './schedule';
+import type { HourKind, PayRules } from '../records/pay';
+import { rulesOn, type RuleHistory } from './schedule';
 import type { WorkedTime } from './workedTime';
 
 const SEVENTH_DAY_OVERTIME_MINUTES = 8 * 60;
@@ -12,9 +12,7 @@ export interface ClassifiedTime extends WorkedTime {
 
 const thresholdOf = (hours: number | null) => (hours === null ? Infinity : Math.round(hours * 60));
 
-function termsOn(history: RuleHistory, day: Day) {
-  const rules = rulesOn(history, day);
-  const earlierDays = daysIn(fullWeekOf(history, day)).filter((other) => other < day);
+function termsOn(rules: PayRules, day: Day, earlierDays: Day[]) {
   return {
     day,
     earlierDays,
@@ -56,11 +54,15 @@ function classifyPerson(pieces: readonly WorkedTime[], calendar: readonly DayTer
  * the workweek takes away no overtime.
  */
 export function classifyMinutes(
-  range: DayRange,
   pieces: readonly WorkedTime[],
+  weekStarts: ReadonlyMap<Day, Day>,
   history: RuleHistory,
 ): ClassifiedTime[] {
-  const calendar = daysIn(range).map((day) => termsOn(history, day));
+  const days = [...weekStarts.keys()];
+  const calendar = [...weekStarts].map(([day, weekStart], index) => {
+    const earlierDays = days.slice(Math.max(0, index - 6), index).filter((earlier) => earlier >= weekStart);
+    return termsOn(rulesOn(history, day), day, earlierDays);
+  });
   return [...groupBy(pieces, ({ crewId }) => crewId).values()].flatMap((own) =>
     classifyPerson(own, calendar),
   );

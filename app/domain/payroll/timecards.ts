@@ -5,10 +5,24 @@ import type { TimeEntry } from '../records/time';
 import { compareNames } from '../text';
 import { dayOf } from '../timeZone';
 import type { RuleHistory } from './schedule';
+import { isLongShift } from './shifts';
 import { sumFigures, type PersonSheet, type Timesheet, type TimesheetRow } from './timesheet';
 import { compareText, isWithin, splitByDay, type PayEntry } from './workedTime';
 
 export type CardEntry = PayEntry & Pick<TimeEntry, 'id' | 'locationChecked' | 'editedReason' | 'voidedAt'>;
+
+type EntryFlag = 'voided' | 'open' | 'long' | 'edited' | 'unchecked';
+
+export function flagsOf(entry: CardEntry): EntryFlag[] {
+  if (entry.voidedAt !== null) return ['voided'];
+  const flags = [
+    entry.clockOut === null && 'open',
+    isLongShift(entry) && 'long',
+    entry.editedReason !== null && 'edited',
+    !entry.locationChecked && 'unchecked',
+  ] as const;
+  return flags.filter((flag) => flag !== false);
+}
 
 /** An entry under one day. A shift that is cut at midnight stands under each of its days. */
 export interface PlacedEntry {

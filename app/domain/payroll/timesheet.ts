@@ -1,10 +1,10 @@
-import { addDays, type Day, type DayRange } from '../calendar';
+import { daysIn, type Day, type DayRange } from '../calendar';
 import { groupBy, sumOf } from '../collections';
 import { HOUR_KINDS, type Figures, type HourKind, type PayRate } from '../records/pay';
 import { estimateGrossPay } from './grossPay';
 import { createRunningRounder } from './hours';
 import { classifyMinutes, type ClassifiedTime } from './overtime';
-import { daysBearingOn, rulesDuring, workweekOf, type RuleHistory } from './schedule';
+import { daysBearingOn, fullWeekOf, rulesDuring, type RuleHistory } from './schedule';
 import { groupIntoRows, isWithin, piecesIn, type PayEntry } from './workedTime';
 
 export interface TimesheetRow extends Figures {
@@ -69,26 +69,20 @@ function roundRows(groups: readonly [ClassifiedTime, ...ClassifiedTime[]][]): Ti
   });
 }
 
-function workweeksOver(history: RuleHistory, { start, end }: DayRange): DayRange[] {
-  let week = workweekOf(history, start);
-  const weeks = [week];
-  while (week.end < end) weeks.push((week = workweekOf(history, addDays(week.end, 1))));
-  return weeks;
-}
-
 /** Works out whole workweeks, and only then cuts them to the period, which can be any run of days. */
 export function computeTimesheet(period: DayRange, { history, entries, rates }: PayRecords): Timesheet {
   const reach = daysBearingOn(history, period);
-  const pieces = classifyMinutes(reach, piecesIn(reach, entries, history), history);
+  const weekStarts = new Map(daysIn(reach).map((day) => [day, fullWeekOf(history, day).start]));
+  const pieces = classifyMinutes(piecesIn(reach, entries, history), weekStarts, history);
   const piecesOf = groupBy(pieces, ({ crewId }) => crewId);
   const ratesOf = groupBy(rates, ({ crewId }) => crewId);
-  const workweeks = workweeksOver(history, period);
+
   const rowGroups = groupIntoRows(pieces.filter(({ day }) => isWithin(period, day)));
 
   const people = [...groupBy(rowGroups, ([{ crewId }]) => crewId)].map(([crewId, groups]) => {
     const own = piecesOf.get(crewId) ?? [];
     const rows = roundRows(groups);
-    const grossCents = estimateGrossPay(own, ratesOf.get(crewId) ?? [], period, workweeks);
+    const grossCents = estimateGrossPay(own, ratesOf.get(crewId) ?? [], period, weekStarts);
     return { crewId, name: own[0]?.crewName ?? '', rows, grossCents, ...sumFigures(rows) };
   });
 

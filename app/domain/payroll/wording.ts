@@ -82,12 +82,11 @@ export function createPayWording(t: TFunction, format: Formatter) {
       const value = inOneLine([...amounts(figures, signed), pay]) || t('timesheet.amount.moved');
       return t('common.labeledValue', { label: name, value });
     },
-    correction: ({ kind, madeAt, shiftBefore, shiftAfter }: Correction, timeZone: string) =>
-      [
-        t(`timesheet.history.${kind}`, { when: format.dayAndTime(madeAt, timeZone) }),
-        ...(shiftBefore ? [t('timesheet.history.before', { shift: shift(shiftBefore, timeZone) })] : []),
-        ...(shiftAfter ? [t('timesheet.history.after', { shift: shift(shiftAfter, timeZone) })] : []),
-      ].join('\n'),
+    correction: ({ kind, madeAt, shiftBefore, shiftAfter }: Correction, timeZone: string, under?: Day) => [
+      t(`timesheet.history.${kind}`, { when: format.dayAndTime(madeAt, timeZone) }),
+      ...(shiftBefore ? [t('timesheet.history.before', { shift: shift(shiftBefore, timeZone, under) })] : []),
+      ...(shiftAfter ? [t('timesheet.history.after', { shift: shift(shiftAfter, timeZone, under) })] : []),
+    ],
     fault: (fault: ShiftFault) =>
       t(`timesheet.fault.${fault.kind}`, {
         days: LIMITS.entryDays,
@@ -109,7 +108,7 @@ export function createPayWording(t: TFunction, format: Formatter) {
         ? t('timesheet.dated.beginning')
         : t('timesheet.dated.from', { day: format.day(day) }),
     periodRules: ({ payPeriod, payPeriodAnchor }: PayRules) => [
-      t(`timesheet.rule.period.${payPeriod}`),
+      t(`timesheet.rule.paid.${payPeriod}`),
       t('timesheet.rule.workweek', { weekday: weekdayName(t, payPeriodAnchor) }),
     ],
   };

@@ -8,7 +8,8 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useCompany } from '@/context/CompanyContext';
-import { findJob } from '@/database/jobs';
+import { findJob, listJobs } from '@/database/jobs';
+import type { Db } from '@/database/schema';
 import { spanOn, type ClockTime } from '@/domain/payroll/shifts';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,6 +37,10 @@ const between = (from: string, until: string): Record<'from' | 'until', ClockTim
 const WORKDAY = between('07:00', '15:30');
 const USUAL_TIMES = { shift: WORKDAY, break: between('12:00', '12:30'), clockOut: WORKDAY };
 
+async function findJobOrLatest(db: Db, jobId: string) {
+  return (await findJob(db, jobId)) ?? (await listJobs(db, 'active'))[0];
+}
+
 /** A missed shift, break or clock-out, for one person or for everyone ticked. */
 export function CrewCorrectionScreen({ route, navigation }: ScreenProps<'CrewCorrection'>) {
   const { t } = useTranslation();
@@ -48,7 +53,7 @@ export function CrewCorrectionScreen({ route, navigation }: ScreenProps<'CrewCor
   const [jobId, setJobId] = useState(route.params.jobId ?? useJobChoice.getState().lastUsedJobId ?? '');
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const { control, handleSubmit, formState } = useReasonForm();
-  const job = useLiveQuery(['job'], findJob, jobId);
+  const job = useLiveQuery(['job'], findJobOrLatest, jobId);
   const crew = useLastLoaded(useLiveQuery(TIME_TABLES, listCrewOnDay, day))?.filter(canTake(kind));
   const allowLeaving = useUnsavedGuard(formState.isDirty || ticked.size > 0);
 

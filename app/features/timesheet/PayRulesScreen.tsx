@@ -43,7 +43,8 @@ function RulesForm({ history, isFirst }: { history: RuleHistory; isFirst: boolea
   const [schedule, setSchedule] = useState<Schedule>(current);
   const form = useForm({ resolver: zodResolver(overtimeForm), defaultValues: typedPreset(current) });
   const change = useDatedChange(history, isFirst ? [] : history);
-  const allowLeaving = useUnsavedGuard(form.formState.isDirty || schedule !== current);
+  const isChanged = form.formState.isDirty || schedule !== current;
+  const allowLeaving = useUnsavedGuard(isChanged);
   const scheduled = { ...current, ...schedule, effectiveFrom: change.effectiveFrom };
 
   const save = useAction(
@@ -60,7 +61,14 @@ function RulesForm({ history, isFirst }: { history: RuleHistory; isFirst: boolea
   return (
     <Screen
       title={t('timesheet.rules.title')}
-      footer={<Button label={t('timesheet.rules.save')} busy={save.busy} onPress={save.run} />}
+      footer={
+        <Button
+          label={t('timesheet.rules.save')}
+          disabled={!isChanged && !change.isFirst && !change.replacesOthers}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      }
     >
       <OvertimeFields form={form} />
       <ScheduleFields

@@ -8,9 +8,9 @@ import { FormField } from '@/components/Field';
 import { MissingRecord } from '@/components/MissingRecord';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
-import { database, inTransaction } from '@/database/connection';
+import { database } from '@/database/connection';
 import { findCrewMember } from '@/database/crew';
-import { listRates, putRate } from '@/database/payRates';
+import { listRates } from '@/database/payRates';
 import { getRuleHistory } from '@/database/payRules';
 import type { Db } from '@/database/schema';
 import { rateOn } from '@/domain/payroll/schedule';
@@ -22,7 +22,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import type { ScreenProps } from '@/types/routes';
 import { hourlyRateInCents } from '@/utils/inputs';
 import { AppliesFromField, DatedHistory } from './components/AppliesFromField';
-import { previewRate } from './services/payChanges';
+import { changeRate, previewRate } from './services/payChanges';
 import { useDatedChange } from './useDatedChange';
 
 const rateForm = z.object({ hourlyRate: hourlyRateInCents() });
@@ -51,13 +51,10 @@ function RateForm({ person, rates, history }: NonNullable<Awaited<ReturnType<typ
 
   const save = useAction(
     handleSubmit(async ({ hourlyRate }) => {
-      // Leaving a first rate blank records nothing, so that the real first one still applies from the beginning.
-      if (hourlyRate !== null || !change.isFirst) {
-        const rate = { crewId: person.id, effectiveFrom: change.effectiveFrom, hourlyRate };
-        if (!(await change.confirmWith(await previewRate(database(), rate)))) return;
-        await inTransaction((db) => putRate(db, rate));
-        showToast(t('timesheet.rate.saved'));
-      }
+      const rate = { crewId: person.id, effectiveFrom: change.effectiveFrom, hourlyRate };
+      if (!(await change.confirmWith(await previewRate(database(), rate)))) return;
+      await changeRate(rate);
+      showToast(t('timesheet.rate.saved'));
       allowLeaving();
       navigation.goBack();
     }),
@@ -67,7 +64,14 @@ function RateForm({ person, rates, history }: NonNullable<Awaited<ReturnType<typ
     <Screen
       title={t('timesheet.rate.title')}
       subtitle={person.name}
-      footer={<Button label={t('timesheet.rate.save')} busy={save.busy} onPress={save.run} />}
+      footer={
+        <Button
+          label={t('timesheet.rate.save')}
+          disabled={!formState.isDirty && !change.replacesOthers}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      }
     >
       <FormField
         control={control}

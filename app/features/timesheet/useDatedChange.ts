@@ -16,9 +16,10 @@ export function useDatedChange(history: RuleHistory, chosenBefore: readonly { ef
   const [isFirst] = useState(chosenBefore.length === 0);
   const [effectiveFrom, setEffectiveFrom] = useState(isFirst ? FROM_THE_BEGINNING : thisWeek.start);
 
+  const replaced = chosenBefore.filter((earlier) => earlier.effectiveFrom > effectiveFrom);
+
   /** Shows the difference first, whenever the change reaches back or alters recorded time. */
   async function confirmWith(differences: Difference[]): Promise<boolean> {
-    const replaced = chosenBefore.filter((earlier) => earlier.effectiveFrom > effectiveFrom);
     const reachesBack = !isFirst && effectiveFrom < thisWeek.start;
     if (differences.length === 0 && replaced.length === 0 && !reachesBack) return true;
     return confirm(
@@ -35,5 +36,12 @@ export function useDatedChange(history: RuleHistory, chosenBefore: readonly { ef
     );
   }
 
-  return { isFirst, thisWeek, effectiveFrom, setEffectiveFrom, confirmWith };
+  return {
+    isFirst,
+    replacesOthers: replaced.length > 0,
+    thisWeek,
+    effectiveFrom,
+    setEffectiveFrom,
+    confirmWith,
+  };
 }

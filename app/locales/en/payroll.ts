@@ -164,7 +164,7 @@ export const payroll = {
     date: 'Date',
     punches: 'Job and punches',
     total: 'Total',
-    corrections: 'Corrections',
+    corrections: 'Corrections for {{name}}',
     change: 'Change',
     statement: 'By signing, I agree that this timecard shows the hours I worked and the breaks I took.',
     worker: 'Signature of {{name}}',

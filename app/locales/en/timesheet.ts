@@ -143,6 +143,7 @@ export const timesheet = {
     unpaidBreaks: 'Breaks unpaid',
     startDate: 'Overnight shifts count on the day they begin',
     workweek: 'Workweek starts on {{weekday}}',
+    paid: { weekly: 'Paid weekly', biweekly: 'Paid every two weeks', semimonthly: 'Paid twice a month' },
     period: { weekly: 'Weekly', biweekly: 'Every two weeks', semimonthly: 'Twice a month' },
   },
   rules: {

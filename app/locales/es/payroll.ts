@@ -176,7 +176,7 @@ export const payroll: typeof english = {
     date: 'Fecha',
     punches: 'Obra y marcas',
     total: 'Total',
-    corrections: 'Correcciones',
+    corrections: 'Correcciones de {{name}}',
     change: 'Cambio',
     statement: 'Al firmar, acepto que esta tarjeta muestra las horas que trabajé y los descansos que tomé.',
     worker: 'Firma de {{name}}',

@@ -144,6 +144,7 @@ export const timesheet: typeof english = {
     unpaidBreaks: 'Descansos sin pago',
     startDate: 'Los turnos de noche cuentan en el día en que empiezan',
     workweek: 'La semana laboral empieza el {{weekday}}',
+    paid: { weekly: 'Pago semanal', biweekly: 'Pago cada dos semanas', semimonthly: 'Pago dos veces al mes' },
     period: { weekly: 'Semanal', biweekly: 'Cada dos semanas', semimonthly: 'Dos veces al mes' },
   },
   rules: {

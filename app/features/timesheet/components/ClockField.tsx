@@ -18,7 +18,7 @@ interface ClockFieldProps {
 export function ClockField({ label, day, timeZone, value, onChange }: ClockFieldProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 gap-2">
+    <View className="min-w-[136px] flex-1 gap-2">
       <TimeField label={label} value={value.time} onChange={(time) => onChange({ ...value, time })} />
       {instantsAt(day, value.time, timeZone).length > 1 && (
         <ChoiceChips

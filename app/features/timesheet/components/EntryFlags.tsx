@@ -1,21 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '@/components/Pill';
-import { isLongShift } from '@/domain/payroll/shifts';
-import type { CardEntry } from '@/domain/payroll/timecards';
+import { flagsOf, type CardEntry } from '@/domain/payroll/timecards';
 
 const TONES = { voided: 'stop', open: 'go', long: 'wait', edited: 'accent', unchecked: 'neutral' } as const;
-
-export function flagsOf(entry: CardEntry): (keyof typeof TONES)[] {
-  if (entry.voidedAt !== null) return ['voided'];
-  const flags = [
-    entry.clockOut === null && 'open',
-    isLongShift(entry) && 'long',
-    entry.editedReason !== null && 'edited',
-    !entry.locationChecked && 'unchecked',
-  ] as const;
-  return flags.filter((flag) => flag !== false);
-}
 
 export function EntryFlags({ entry }: { entry: CardEntry }) {
   const { t } = useTranslation();

@@ -10,7 +10,11 @@ export function EntryHistory({ corrections, timeZone }: { corrections: Correctio
   return (
     <RowGroup title={t('timesheet.history.title')}>
       {[...corrections].reverse().map((correction) => (
-        <Row key={correction.id} label={correction.reason} detail={words.correction(correction, timeZone)} />
+        <Row
+          key={correction.id}
+          label={correction.reason}
+          detail={words.correction(correction, timeZone).join('\n')}
+        />
       ))}
     </RowGroup>
   );

@@ -11,7 +11,7 @@ import { useColors } from '@/theme/useTheme';
 import { usePayWording } from '../usePayWording';
 
 const PAGE_AND_CARD_PADDING = 64;
-const BAR_COLORS = { regular: 'accent', overtime: 'wait-fill', doubleTime: 'stop' } as const;
+const BAR_COLORS = { regular: 'accent', overtime: 'wait-fill', doubleTime: 'ink' } as const;
 
 export function HoursChart({ sheet }: { sheet: Timesheet }) {
   const { t } = useTranslation();

@@ -34,9 +34,9 @@ function PunchField({ label, instant, timeZone, showsDay = true, onChange }: Pun
   );
   if (!showsDay) return clock;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {clock}
-      <View className="flex-1">
+      <View className="min-w-[136px] flex-1">
         <DateField label={t('timesheet.fix.day')} value={day} onChange={(picked) => pick(picked, time)} />
       </View>
     </View>
@@ -62,7 +62,7 @@ function BreakCard({ shift, timeZone, onChange, index }: ShiftFieldsProps & { in
 
   return (
     <Card className="gap-1 pb-1">
-      <View className={`gap-3 ${showsDay ? '' : 'flex-row'}`}>
+      <View className={`gap-3 ${showsDay ? '' : 'flex-row flex-wrap'}`}>
         <PunchField
           label={t('timesheet.edit.breakStart', { number })}
           instant={start}

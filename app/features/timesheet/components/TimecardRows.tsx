@@ -6,13 +6,19 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/calendar';
-import type { CardDay, CardEntry, JobHours, Timecard } from '@/domain/payroll/timecards';
+import {
+  flagsOf,
+  type CardDay,
+  type CardEntry,
+  type JobHours,
+  type Timecard,
+} from '@/domain/payroll/timecards';
 import { allKinds } from '@/domain/payroll/timesheet';
 import { inOneLine } from '@/domain/payroll/wording';
 import type { HourKind } from '@/domain/records/pay';
 import { useFormat } from '@/hooks/useFormat';
 import { usePayWording } from '../usePayWording';
-import { EntryFlags, flagsOf } from './EntryFlags';
+import { EntryFlags } from './EntryFlags';
 import { FigureColumns } from './FigureColumns';
 
 interface PersonHeadingProps {
@@ -77,7 +83,7 @@ function EntryButton({ entry, day, highlighted }: { entry: CardEntry; day: Day; 
           {span}
         </Text>
         <Text variant="small" color="muted">
-          {entry.jobName}
+          {inOneLine([highlighted && entry.crewName, entry.jobName])}
         </Text>
         <EntryFlags entry={entry} />
       </View>

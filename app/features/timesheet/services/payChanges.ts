@@ -1,7 +1,7 @@
 import { inTransaction } from '@/database/connection';
 import { listCrew } from '@/database/crew';
 import { findDaysWithTime, listEntriesAround } from '@/database/entryDays';
-import { listRates } from '@/database/payRates';
+import { listRates, putRate } from '@/database/payRates';
 import { updatePayrollState } from '@/database/payrollSetup';
 import { getRuleHistory, putRules } from '@/database/payRules';
 import type { Db } from '@/database/schema';
@@ -10,6 +10,7 @@ import { asExported, differencesBetween, type Difference } from '@/domain/payrol
 import { daysBearingOn, withChange } from '@/domain/payroll/schedule';
 import { computeTimesheet, type PayRecords } from '@/domain/payroll/timesheet';
 import type { PayRate, PayRules } from '@/domain/records/pay';
+import { hasHadRate } from './rates';
 
 async function differencesFor(
   db: Db,
@@ -46,5 +47,12 @@ export function changeRules(rules: PayRules): Promise<void> {
   return inTransaction(async (db) => {
     await putRules(db, rules);
     await updatePayrollState(db, { rulesChosen: true });
+  });
+}
+
+export function changeRate(rate: PayRate): Promise<void> {
+  return inTransaction(async (db) => {
+    // A blank is no first rate: the real one must still apply from the beginning.
+    if (rate.hourlyRate !== null || (await hasHadRate(db, rate.crewId))) await putRate(db, rate);
   });
 }
