@@ -94,7 +94,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     'react-native-cloud-storage',
     'expo-background-task',
-    'expo-secure-store',
+    ['expo-secure-store', { configureAndroidBackup: false }],
   ],
 };
 

@@ -8,12 +8,14 @@ import { ChoiceChips } from '@/components/Chip';
 import { FormField } from '@/components/Field';
 import { LocationNotice } from '@/components/LocationNotice';
 import { MissingRecord } from '@/components/MissingRecord';
+import { RowGroup } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { findJob } from '@/database/jobs';
 import { coordinatesText, readCoordinates } from '@/domain/coordinates';
 import { FENCE_RADIUS_M, type Point } from '@/domain/fences';
 import type { Job } from '@/domain/records/job';
+import { SaveJobPhotosRow } from '@/features/backup/components/SaveJobPhotosRow';
 import { useAction } from '@/hooks/useAction';
 import { useLiveFix } from '@/hooks/useLiveFix';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -124,6 +126,11 @@ function JobEditor({ job }: { job?: Job }) {
       <Text variant="small" color="muted" className="-mt-2">
         {t('jobs.form.statusHint')}
       </Text>
+      {job && job.photoCount > 0 && (
+        <RowGroup>
+          <SaveJobPhotosRow jobId={job.id} />
+        </RowGroup>
+      )}
       {job && <DeleteJobButton job={job} beforeLeaving={allowLeaving} />}
     </Screen>
   );

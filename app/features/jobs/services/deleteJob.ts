@@ -1,6 +1,7 @@
 import { inTransaction } from '@/database/connection';
 import { countJobRecords, deleteJobRecords } from '@/database/jobs';
 import { accept } from '@/domain/result';
+import { noteJobDeleted } from '@/features/backup/services/notableChanges';
 import { hoursLostWithJob } from '@/features/timesheet/services/hoursLost';
 import { checkNobodyOnTheClock } from './saveJob';
 
@@ -15,6 +16,7 @@ export function previewJobDelete(jobId: string) {
 
 /** The photos' files follow by way of photo upkeep, since thousands take a while. */
 export async function deleteJob(jobId: string) {
+  await noteJobDeleted();
   const deleted = await inTransaction(async (db) => {
     const allowed = await checkNobodyOnTheClock(db, jobId);
     return allowed.ok ? accept(await deleteJobRecords(db, jobId)) : allowed;
