@@ -32,7 +32,7 @@ test('the command prints only the CSV, or only what is wrong', () => {
 test('stray spaces make no second person, and an open entry is left out', () => {
   const entries = [
     SHIFT,
-    { name: ' Ben  Cole ', job: 'Deck ', in: '2027-01-04T18:00:00.000Z', out: '2027-01-04T22:00Z' },
+    { name: ' Ben  Cole ', job: 'Deck ', in: '2027-01-04T18:00:00.000Z', out: '2027-01-04 16:00-0600' },
     { ...SHIFT, in: '2027-01-05T07:00-06:00', out: null },
   ];
   expect(rowsOf({ ...BASE, entries })).toEqual(['Ben Cole,2027-01-04,Deck,8.00,1.00,0']);

@@ -30,6 +30,7 @@ const name = z
       .replace(/^ | $/g, ''),
   );
 const instant = text
+  .overwrite((typed) => typed.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(
     z.union(
       [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
@@ -73,12 +74,13 @@ export function timesheetOfPunchFile(json: unknown): Timesheet {
   const parsed = punchFile.safeParse(json);
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
   const { company } = parsed.data;
-  const byPerson = new Map<string, PayEntry[]>();
+  const entries: PayEntry[] = [];
+  const latestOf = new Map<string, PayEntry[]>();
   const faults: string[] = [];
 
-  parsed.data.entries.forEach((punched, index) => {
+  for (const [index, punched] of [...parsed.data.entries.entries()].sort(([, a], [, b]) => a.in - b.in)) {
     // An open entry is in no export.
-    if (!punched.out) return;
+    if (!punched.out) continue;
     const entry: PayEntry = {
       crewId: punched.name,
       crewName: punched.name,
@@ -89,16 +91,14 @@ export function timesheetOfPunchFile(json: unknown): Timesheet {
       clockOut: punched.out,
       breaks: (punched.breaks ?? []).map(([start, end]) => ({ start, end })),
     };
-    const earlier = byPerson.get(entry.crewId) ?? [];
-    byPerson.set(entry.crewId, earlier);
-    const checked = settleShift(entry, earlier, Infinity);
-    if (!checked.ok)
-      faults.push(`✖ ${words.fault(checked.refusal)}\n  → at entries[${index}], ${entry.crewName}`);
-    else earlier.push({ ...entry, ...checked.value });
-  });
+    const checked = settleShift(entry, latestOf.get(entry.crewId) ?? [], Infinity);
+    latestOf.set(entry.crewId, [entry]);
+    if (checked.ok) entries.push({ ...entry, ...checked.value });
+    else faults.push(`✖ ${words.fault(checked.refusal)}\n  → at entries[${index}], ${entry.crewName}`);
+  }
   if (faults.length > 0) throw new Error(faults.join('\n'));
 
   const history = [{ ...DEFAULT_RULES, ...company }] as const;
-  const entries = [...byPerson.values()].flat();
+
   return computeTimesheet(periodOf(history, parsed.data.periodOf), { history, entries, rates: [] });
 }
