@@ -9,7 +9,7 @@ import type { Findings, FoundPhoto } from '../types';
 import { notYetFiled } from './notYetFiled';
 
 // Small, since Android opens each file to read its location.
-const BATCH_SIZE = 25;
+const BATCH_SIZE = 12;
 const REPORT_EVERY_MS = 400;
 
 export const NO_FINDINGS: Findings = {
