@@ -2,6 +2,11 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
+// PDF.js trims its font buffers with this, which Node 20 lacks.
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
+  return this.slice(0, length);
+};
+
 /** Does something that opens the print dialog, and gives the HTML that would have been printed. */
 export async function catchPrint(page: Page, action: () => Promise<unknown>): Promise<string> {
   const caught = await page.evaluateHandle(() => {

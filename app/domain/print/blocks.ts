@@ -76,13 +76,13 @@ export function statBoxes(stats: readonly Stat[]): Block {
 }
 
 /** A line to sign on, beside a line for the date. */
-export function signatureLine(signer: string, dateLabel: string): Block {
+export function signatureLine(signer: string, dateLabel: string, width = PAGE.width): Block {
   return {
     html: html`<div class="signature">
       <p>${signer}</p>
       <p>${dateLabel}</p>
     </div>`,
-    height: heightOf(signer, PAGE.width * 0.7, FONTS.small) + 50,
+    height: heightOf(signer, width * 0.75 - 24, FONTS.small) + 50,
   };
 }
 

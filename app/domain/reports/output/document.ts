@@ -10,8 +10,8 @@ import {
 } from '../../print/blocks';
 import { framedDocument, type Letterhead } from '../../print/frame';
 import { html } from '../../print/html';
-import type { Block } from '../../print/pages';
-import { INKS } from '../../print/styles';
+import { PAGE, type Block } from '../../print/pages';
+import { INKS, ON_A_PHONE } from '../../print/styles';
 import { table } from '../../print/table';
 import { readBody, type Section } from '../body';
 import type { ComposedReport } from '../compose';
@@ -32,6 +32,8 @@ import { titleOf } from './titles';
 
 const STYLES = `${FIGURE_STYLES}
 .pause { height: 6px }
+.parties { display: grid; grid-template-columns: 1fr 1fr; gap: 0 36px }
+${ON_A_PHONE} { .parties { display: block } }
 .choices { display: flex; gap: 36px; padding-top: 4px; font-weight: 700 }
 .choices span::before { content: ''; display: inline-block; width: 13px; height: 13px; margin-right: 8px; border: 1px solid ${INKS.text}; vertical-align: -2px }`;
 
@@ -110,12 +112,18 @@ function approval({ change, job, company }: Facts, { say }: Wording): Block[] {
   const choices = html`<p class="choices">
     <span>${say('approval.accept')}</span> <span>${say('approval.decline')}</span>
   </p>`;
+  const signatures = [
+    joined(': ', say('approval.client'), job.clientName),
+    joined(': ', say('approval.contractor'), company.name),
+  ].map((signer) => signatureLine(signer, say('approval.date'), (PAGE.width - 36) / 2));
   return together([
     heading(say('approval.title')),
     paragraph(say('approval.instruction', { number: change.number })),
     { html: choices, height: 26 },
-    signatureLine(joined(': ', say('approval.client'), job.clientName), say('approval.date')),
-    signatureLine(joined(': ', say('approval.contractor'), company.name), say('approval.date')),
+    {
+      html: html`<div class="parties">${signatures.map((line) => line.html)}</div>`,
+      height: Math.max(...signatures.map(({ height }) => height)),
+    },
   ]);
 }
 

@@ -55,7 +55,7 @@ function entryLines(notes: readonly NoteFact[], { say, day }: Wording, dated: bo
       .filter((note) => note.kind === kind)
       .map((note) =>
         point(
-          joined(', ', say(`note.${kind}`), note.area, dated && day(note.day, 'long')),
+          joined(', ', say(`note.${kind}`), note.area, dated && day(note.day, 'medium')),
           quoted(note.text),
         ),
       ),
