@@ -24,6 +24,8 @@ export function createCaptureQueue() {
   let stalls = 0;
 
   async function capture(): Promise<string> {
+    // The tap's answer is drawn first.
+    await pause();
     let taking: Promise<{ uri: string }> | undefined;
     for (let beat = 0; beat < MOST_BEATS; beat++) {
       const waiting = pause(BEAT_MS);

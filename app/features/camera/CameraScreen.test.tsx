@@ -149,10 +149,28 @@ test('Crew mode can shoot, but cannot add a job, open a photo or reach an earlie
   expect(screen.queryByLabelText('Note on the last photo')).toBeNull();
 });
 
-test('the camera is asked for with a reason, and taking it away gets plain words', async () => {
+test.each([
+  ['denied', 'Location is off for this app'],
+  ['approximate', 'Precise location is off'],
+])('with location %s, shots go to the chosen job, and settings are a tap away', async (permission, words) => {
+  gps.permission = permission;
+  await openCamera();
+  await shoot();
+  await tap('Switch job');
+  await tap('Kitchen', 'radio');
+  await tap('Move 1 earlier photo to Kitchen');
+  await shoot('2 photos saved');
+  await expectPhotos(Array(2).fill({ jobId: kitchen.id, filedBy: 'hand', lat: null }));
+  await tap(words);
+  expect(await screen.findByLabelText('Open settings')).toBeTruthy();
+});
+
+test('each permission is asked for with a reason, and losing the camera gets plain words', async () => {
   Object.assign(lens, { permission: 'undetermined', starts: false });
+  gps.permission = 'undetermined';
   await openCamera();
   await tap('Allow camera');
+  await tap('Allow location');
   await screen.findByText("The camera couldn't start");
   lens.starts = true;
   await tap('Try again');

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { JobPickerSheet } from '@/components/JobPickerSheet';
 import { Loading } from '@/components/Loading';
-import { LocationNotice } from '@/components/LocationNotice';
 import { nearestFence, type Position } from '@/domain/fences';
 import { useCrewMode } from '@/store/crewMode';
 import { rememberLastUsed } from '@/store/jobChoice';
@@ -35,7 +34,7 @@ export function CameraScreen() {
       {banner ? (
         <View className="flex-1 gap-2 bg-page" style={{ padding: EDGE, paddingTop: insets.top + EDGE }}>
           <ScrollView
-            className="max-h-[40%] shrink-0 grow-0"
+            className="max-h-[50%] shrink-0 grow-0"
             contentContainerClassName="gap-2"
             alwaysBounceVertical={false}
           >
@@ -47,7 +46,6 @@ export function CameraScreen() {
             />
             <SpaceNotice />
             <MoveOffer banner={banner} fix={fix} jobs={jobs} />
-            {live.access !== 'granted' && !pickedThisVisit && <LocationNotice />}
           </ScrollView>
           <CameraBody access={access} moment={{ banner, fix, pickedThisVisit }} />
         </View>

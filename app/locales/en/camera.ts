@@ -6,6 +6,7 @@ export const camera = {
   away: '{{distance}} away',
   locating: 'finding your location',
   locatingWithin: 'finding your location (±{{accuracy}})',
+  useLocation: 'File photos by location',
   flash: { off: 'Flash off', auto: 'Flash auto', on: 'Flash on', autoCaption: 'Auto' },
   saving: 'Saving photo {{count, count}}',
   saved_one: '{{count}} photo saved',

@@ -8,6 +8,7 @@ export const camera: typeof english = {
   away: 'a {{distance}}',
   locating: 'buscando tu ubicación',
   locatingWithin: 'buscando tu ubicación (±{{accuracy}})',
+  useLocation: 'Asignar fotos por ubicación',
   flash: { off: 'Flash apagado', auto: 'Flash automático', on: 'Flash encendido', autoCaption: 'Auto' },
   saving: 'Guardando foto {{count, count}}',
   saved_one: '{{count}} foto guardada',

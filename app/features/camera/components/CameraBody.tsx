@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useCompany } from '@/context/CompanyContext';
 import type { ShutterMoment } from '@/domain/photos/filing';
 import { showFailure, tell } from '@/store/dialogs';
+import { useLiveLocation } from '@/store/liveLocation';
+import { explainNoFix } from '@/utils/locationWords';
 import { takeShot } from '../services/takeShot';
 import type { CameraAccess } from '../useCameraAccess';
 import { useCaptures } from '../useCaptures';
@@ -49,10 +51,20 @@ export function CameraBody({ access: { state, request, recheck }, moment }: Came
     });
   }
 
+  async function startCamera() {
+    const { granted } = await request();
+    setIsBroken(false);
+    if (granted && useLiveLocation.getState().access === 'unasked') await explainNoFix();
+  }
+
   if (!state) return null;
   if (state !== 'granted' || isBroken) {
-    const retry = () => request().then(() => setIsBroken(false), showFailure);
-    return <CameraTrouble trouble={state === 'granted' ? 'broken' : state} onRetry={retry} />;
+    return (
+      <CameraTrouble
+        trouble={state === 'granted' ? 'broken' : state}
+        onRetry={() => startCamera().catch(showFailure)}
+      />
+    );
   }
 
   return (

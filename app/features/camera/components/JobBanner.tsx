@@ -8,7 +8,8 @@ import type { BannerJob } from '@/domain/photos/filing';
 import type { JobSite } from '@/domain/records/job';
 import type { LiveLocation } from '@/store/liveLocation';
 import { tones } from '@/theme/tones';
-import { distanceText } from '@/utils/locationWords';
+import type { Action, IconName } from '@/types/controls';
+import { describeNoFix, distanceText, explainNoFix } from '@/utils/locationWords';
 
 const LOOKS = {
   fence: { tone: 'go', icon: 'location' },
@@ -16,6 +17,21 @@ const LOOKS = {
   lastUsed: { tone: 'neutral', icon: 'time' },
   away: { tone: 'wait', icon: 'warning' },
 } as const;
+
+function BannerAction({ icon, ...action }: Action & { icon: IconName }) {
+  return (
+    <Tappable
+      {...action}
+      className="flex-row items-center gap-2.5 rounded-b-xl border-t border-page bg-wait-soft px-3"
+    >
+      <Icon name={icon} color="wait" />
+      <Text variant="label" color="wait" maxFontSizeMultiplier={1.4} className="flex-1">
+        {action.label}
+      </Text>
+      <Icon name="chevron-forward" size={16} color="wait" />
+    </Tappable>
+  );
+}
 
 interface JobBannerProps {
   banner: BannerJob<JobSite>;
@@ -26,13 +42,9 @@ interface JobBannerProps {
 }
 
 /** Names the job that the next shot goes to, and why. */
-export function JobBanner({
-  banner: { job, filedBy },
-  live: { access, fix, usableFix },
-  onSwitch,
-  onNewJob,
-}: JobBannerProps) {
+export function JobBanner({ banner: { job, filedBy }, live, onSwitch, onNewJob }: JobBannerProps) {
   const { t } = useTranslation();
+  const { access, fix, usableFix } = live;
   const isAway = usableFix && !isInside(job, usableFix);
   const { tone, icon } = LOOKS[isAway ? 'away' : filedBy];
   const { soft, color } = tones[tone];
@@ -68,18 +80,13 @@ export function JobBanner({
           </Text>
         </Tappable>
       </View>
-      {onNewJob && (
-        <Tappable
-          label={t('camera.newJob.here')}
-          onPress={onNewJob}
-          className="flex-row items-center gap-2.5 border-t border-page px-3"
-        >
-          <Icon name="add-circle" color={color} />
-          <Text variant="label" color={color} className="flex-1">
-            {t('camera.newJob.here')}
-          </Text>
-          <Icon name="chevron-forward" size={16} color={color} />
-        </Tappable>
+      {onNewJob && <BannerAction icon="add-circle" label={t('camera.newJob.here')} onPress={onNewJob} />}
+      {access && access !== 'granted' && (
+        <BannerAction
+          icon="location"
+          label={access === 'unasked' ? t('camera.useLocation') : describeNoFix(live).title}
+          onPress={explainNoFix}
+        />
       )}
     </View>
   );

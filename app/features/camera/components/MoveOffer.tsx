@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import type { Position } from '@/domain/fences';
 import { suggestMove, type BannerJob } from '@/domain/photos/filing';
 import type { JobSite } from '@/domain/records/job';
@@ -23,16 +26,20 @@ export function MoveOffer({ banner, fix, jobs }: MoveOfferProps) {
   if (!offer) return null;
   const { job, shots } = offer;
   const count = shots.length;
+  const label = t('camera.offer.move', { count, job: job.name });
 
   return (
     <View aria-live="polite" className="flex-row items-center gap-2">
-      <Button
-        variant="wait"
-        icon="swap-horizontal"
-        label={t('camera.offer.move', { count, job: job.name })}
+      <Tappable
+        label={label}
         onPress={move.run}
-        className="flex-1"
-      />
+        className="flex-1 flex-row items-center gap-2.5 rounded-xl bg-wait-fill px-3 py-1"
+      >
+        <Icon name="swap-horizontal" color="white" />
+        <Text variant="label" color="white" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">
+          {label}
+        </Text>
+      </Tappable>
       <IconButton
         icon="close"
         label={t('camera.offer.leave', { count })}

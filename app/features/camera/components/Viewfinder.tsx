@@ -26,7 +26,9 @@ export const Viewfinder = memo(function Viewfinder({ onReady, onFail }: Viewfind
   const camera = useRef<CameraView>(null);
   const { flash } = useCameraSettings();
   const [zoomStep, setZoomStep] = useState(0);
-  const [width, setWidth] = useState<number>();
+  const [width, setWidth] = useState(1);
+  // The buttons then stand beside the picture instead of on it.
+  const isSmall = width < 240;
 
   useEffect(() => () => onReady(null), [onReady]);
 
@@ -37,11 +39,8 @@ export const Viewfinder = memo(function Viewfinder({ onReady, onFail }: Viewfind
         layout.height > 0 && setWidth(Math.min(layout.width, layout.height * SENSOR_SHAPE))
       }
     >
-      <View className="min-w-48 items-center">
-        <View
-          className="overflow-hidden rounded-xl bg-black"
-          style={{ width: width ?? 1, aspectRatio: SENSOR_SHAPE }}
-        >
+      <View className={`items-center ${isSmall ? 'w-full' : ''}`}>
+        <View className="overflow-hidden rounded-xl bg-black" style={{ width, aspectRatio: SENSOR_SHAPE }}>
           <CameraView
             ref={camera}
             flash={flash}
@@ -55,26 +54,27 @@ export const Viewfinder = memo(function Viewfinder({ onReady, onFail }: Viewfind
           />
         </View>
         <ShotFeedback />
-        <View className="absolute inset-x-2 bottom-2 flex-row gap-2">
+        <View className="absolute inset-x-2 bottom-2 flex-row items-end justify-between">
           <OverlayButton
             icon={flash === 'off' ? 'flash-off' : 'flash'}
             caption={flash === 'auto' ? t('camera.flash.autoCaption') : undefined}
             label={t(`camera.flash.${flash}`)}
             onPress={() => useCameraSettings.setState({ flash: NEXT_FLASH[flash] })}
           />
-          <View className="flex-1" />
-          <OverlayButton
-            icon="remove"
-            label={t('photos.zoomOut')}
-            disabled={zoomStep === 0}
-            onPress={() => setZoomStep(zoomStep - 1)}
-          />
-          <OverlayButton
-            icon="add"
-            label={t('photos.zoomIn')}
-            disabled={zoomStep === ZOOM_STEPS.length - 1}
-            onPress={() => setZoomStep(zoomStep + 1)}
-          />
+          <View className={`gap-2 ${isSmall ? 'flex-col-reverse' : 'flex-row'}`}>
+            <OverlayButton
+              icon="remove"
+              label={t('photos.zoomOut')}
+              disabled={zoomStep === 0}
+              onPress={() => setZoomStep(zoomStep - 1)}
+            />
+            <OverlayButton
+              icon="add"
+              label={t('photos.zoomIn')}
+              disabled={zoomStep === ZOOM_STEPS.length - 1}
+              onPress={() => setZoomStep(zoomStep + 1)}
+            />
+          </View>
         </View>
       </View>
     </View>

@@ -6,6 +6,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Photo } from '@/domain/records/photo';
 import { useFormat } from '@/hooks/useFormat';
+import { usePhotoUri } from '../usePhotoUri';
 import { PhotoPicture } from './PhotoPicture';
 
 const SHARE_OF_SCREEN = 0.44;
@@ -23,6 +24,7 @@ export function PhotoStage({ photo, previousId, nextId, onShow, onEnlarge }: Pho
   const { t } = useTranslation();
   const format = useFormat();
   const height = useWindowDimensions().height * SHARE_OF_SCREEN;
+  const hasPicture = usePhotoUri(photo) !== null;
   const stepTo = (photoId: string | undefined) => ({
     disabled: !photoId,
     onPress: () => photoId && onShow(photoId),
@@ -30,12 +32,19 @@ export function PhotoStage({ photo, previousId, nextId, onShow, onEnlarge }: Pho
 
   return (
     <View className="-mt-4 gap-2">
-      <View className="-mx-4 items-end justify-end bg-field p-2" style={{ height }}>
+      <View className="-mx-4 bg-field" style={{ height }}>
         <PhotoPicture photo={photo} />
-        <Tappable label={t('photos.enlarge')} onPress={onEnlarge} className="absolute inset-0" />
-        <View className="pointer-events-none rounded-full bg-[#000000B3] p-2">
-          <Icon name="expand" size={18} color="white" />
-        </View>
+        {hasPicture && (
+          <Tappable
+            label={t('photos.enlarge')}
+            onPress={onEnlarge}
+            className="flex-1 items-end justify-end p-2"
+          >
+            <View className="rounded-full bg-[#000000B3] p-2">
+              <Icon name="expand" size={18} color="white" />
+            </View>
+          </Tappable>
+        )}
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton icon="chevron-back" label={t('photos.previous')} {...stepTo(previousId)} />
