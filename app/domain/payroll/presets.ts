@@ -22,7 +22,7 @@ export const PRESETS = {
   britishColumbia: { ...standard, doubleTimeDailyHours: 12 },
 } satisfies Record<string, Preset>;
 
-export type PresetName = keyof typeof PRESETS;
+type PresetName = keyof typeof PRESETS;
 
 export const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
 

@@ -12,7 +12,8 @@ import { flagsOf, type CardDay, type CardEntry, type Timecard } from './timecard
 import { kindsIn, type Timesheet } from './timesheet';
 import { createPayWording, inOneLine } from './wording';
 
-const FIGURE_WEIGHTS = { worked: 1.4, regular: 1.25, overtime: 1.25, doubleTime: 1.05, breaks: 0.95 };
+const FIGURE_WIDTHS = { worked: 86, regular: 76, overtime: 72, doubleTime: 60, breaks: 54 };
+const DATE_WIDTH = 88;
 const ROOM_UNDER_LETTERHEAD = PAGE.height - 150;
 
 interface TimecardFacts {
@@ -30,7 +31,7 @@ export function timecardDocument(facts: TimecardFacts, language: Language, t: TF
   const statsOf = (figures: Figures) => words.columns(figures, kindsIn(sheet));
   const cellsOf = (figures: Figures) => statsOf(figures).map(({ value }) => value);
 
-  function dayRows({ day, rows, entries }: CardDay): string[][] {
+  function dayRows({ day, rows, entries }: CardDay, dense: boolean): string[][] {
     const counted = entries.filter(({ voidedAt }) => voidedAt === null);
     // Jobs go in the order worked, since that is the order in which overtime falls.
     return [...groupBy(counted, ({ jobId }) => jobId)].flatMap(([jobId, onJob]) => {
@@ -43,22 +44,23 @@ export function timecardDocument(facts: TimecardFacts, language: Language, t: TF
           ...words.breaks(entry, entry.timeZone, day),
         ]),
       );
-      return [
-        [
-          format.day(day, 'short'),
-          [inOneLine([row.jobName, ...flags]), ...punches].join('\n'),
-          ...cellsOf(row),
-        ],
-      ];
+      const lines = [inOneLine([row.jobName, ...flags]), ...punches];
+      return [[format.day(day, 'short'), dense ? inOneLine(lines) : lines.join('\n'), ...cellsOf(row)]];
     });
   }
 
-  function hoursTable(card: Timecard): Block {
-    const rows = card.days.flatMap(dayRows);
+  function hoursTable(card: Timecard, dense: boolean): Block {
+    const rows = card.days.flatMap((day) => dayRows(day, dense));
+    const figures = statsOf(card).map(({ label, column }) => ({
+      label,
+      numeric: true,
+      weight: FIGURE_WIDTHS[column],
+    }));
+    const widthLeft = PAGE.width - DATE_WIDTH - sumOf(figures, ({ weight }) => weight);
     const columns = [
-      { label: t('payroll.timecard.date'), weight: 1.3 },
-      { label: t('payroll.timecard.punches'), weight: 5.4 },
-      ...statsOf(card).map(({ label, column }) => ({ label, numeric: true, weight: FIGURE_WEIGHTS[column] })),
+      { label: t('payroll.timecard.date'), weight: DATE_WIDTH },
+      { label: t('payroll.timecard.punches'), weight: widthLeft },
+      ...figures,
     ];
     return table({ columns, rows, total: [t('payroll.timecard.total'), '', ...cellsOf(card)] });
   }
@@ -86,9 +88,7 @@ export function timecardDocument(facts: TimecardFacts, language: Language, t: TF
   }
 
   const pages = cards.map((card) => {
-    const [name, stats] = [heading(card.name), statBoxes(statsOf(card))];
-    const body = [
-      hoursTable(card),
+    const ending = [
       paragraph(inOneLine([...new Set(sheet.rules.flatMap(words.overtimeRules))]), 'note'),
       ...correctionBlocks(card),
       ...together([
@@ -97,9 +97,12 @@ export function timecardDocument(facts: TimecardFacts, language: Language, t: TF
         signatureLine(t('payroll.timecard.supervisor'), t('payroll.timecard.date')),
       ]),
     ];
-    // The boxes only repeat the table's total, so they give way to keep a person on one page.
-    const hasRoom = sumOf([name, stats, ...body], ({ height }) => height) <= ROOM_UNDER_LETTERHEAD;
-    return hasRoom ? [name, stats, ...body] : [name, ...body];
+    const pageOf = (...hours: Block[]) => [heading(card.name), ...hours, ...ending];
+    const spacious = hoursTable(card, false);
+    // To keep a person on one page, the boxes go first, as they only repeat the total. Then the rows close up.
+    const layouts = [pageOf(statBoxes(statsOf(card)), spacious), pageOf(spacious)];
+    const fitting = layouts.find((blocks) => sumOf(blocks, ({ height }) => height) <= ROOM_UNDER_LETTERHEAD);
+    return fitting ?? pageOf(hoursTable(card, true));
   });
 
   return framedDocument(

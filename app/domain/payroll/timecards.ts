@@ -25,7 +25,7 @@ export function flagsOf(entry: CardEntry): EntryFlag[] {
 }
 
 /** An entry under one day. A shift that is cut at midnight stands under each of its days. */
-export interface PlacedEntry {
+interface PlacedEntry {
   day: Day;
   entry: CardEntry;
 }

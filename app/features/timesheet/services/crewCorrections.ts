@@ -32,7 +32,7 @@ export interface PersonsDay {
   entries: NamedEntry[];
 }
 
-export interface PersonsFault {
+interface PersonsFault {
   name: string;
   fault: ShiftFault | { kind: 'noEntry' };
 }

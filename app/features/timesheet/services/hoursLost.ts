@@ -7,7 +7,7 @@ import { computeTimesheet } from '@/domain/payroll/timesheet';
 import { workedByPerson, type PayEntry } from '@/domain/payroll/workedTime';
 import { listWorkedTime } from './workedTime';
 
-export interface HoursLost {
+interface HoursLost {
   name: string;
   workedMinutes: number;
   /** Overtime and double time elsewhere that would turn back into regular time. */
