@@ -1,5 +1,6 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import sharp from 'sharp';
 import { everyRow } from '@test/everyRow';
 import { memoryFolder, sha256 } from '@test/memoryFolder';
 import { createDb } from '@/database/driver';
@@ -8,7 +9,6 @@ import { FORMAT } from '@/domain/backup/manifest';
 import type { FolderFiles } from './lib/pickedFolder';
 import { openNodePhone } from './lib/restorePoint';
 import { sampleCompany } from './sample-company';
-import sharp from 'sharp';
 
 // Run with `npx tsx scripts/fixtures.ts` for each release that adds a migration or changes the backup format.
 // It writes this version's folder only: those of released versions are never touched again.

@@ -48,12 +48,13 @@ export async function readSnapshot(
   const database = (await connection.serializeAsync()) as Bytes;
   // These two bytes of the header say "WAL", and SQLite will not open such a database in memory.
   database.fill(1, 18, 20);
+  const { day, time } = wallClockOf(now, company.timeZone);
   return {
     database,
     files,
     about: {
-      date: wallClockOf(now, company.timeZone).day,
-      time: wallClockOf(now, company.timeZone).time,
+      date: day,
+      time,
       company: company.name,
       jobCount: company.jobCount,
       photoCount: files.filter(({ table }) => table === 'photo').length,

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { androidFolder } from './folders/androidFolder';
-import { isOnThePhone } from './folders/androidListing';
+import { hasPathIds } from './folders/androidListing';
 import { iCloudFolder } from './folders/iCloudFolder';
 import { sandboxFolder } from './folders/sandboxFolder';
 import type { Place, Places } from './places.types';
@@ -12,11 +12,12 @@ const isAndroid = Platform.OS === 'android';
 
 function placeAt(directory: Directory): Place {
   if (!isAndroid) return { kind: 'phone', name: directory.name, folder: sandboxFolder(directory) };
-  const folder = androidFolder(directory);
-  // The phone's own folders are called "primary:Backups". A cloud drive's have only an id.
-  return isOnThePhone(directory)
-    ? { kind: 'phone', name: directory.name.replace(/^.*:/, ''), folder }
-    : { kind: 'cloud', name: '', folder };
+  return {
+    // The system's own providers, such as Downloads, are all on the phone.
+    kind: directory.uri.startsWith('content://com.android.') ? 'phone' : 'cloud',
+    name: hasPathIds(directory) ? directory.name.replace(/^.*:/, '') : '',
+    folder: androidFolder(directory),
+  };
 }
 
 export const places: Places = {

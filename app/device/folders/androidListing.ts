@@ -4,8 +4,9 @@ import { FolderError } from '@/domain/backup/folder';
 
 export type Entry = Directory | File;
 
-export const isOnThePhone = ({ uri }: Directory) =>
-  /^content:\/\/com\.android\.(externalstorage|providers\.downloads)\.documents\//.test(uri);
+/** The phone's own storage puts each path in its URI. */
+export const hasPathIds = ({ uri }: Directory) =>
+  uri.startsWith('content://com.android.externalstorage.documents/');
 
 const urisOf = (entries: Entry[]) => entries.map(({ uri }) => uri).join();
 
@@ -17,12 +18,12 @@ export async function readListing(directory: Directory) {
   const storageKey = `folderNames:${directory.uri}`;
   let entries = directory.list();
   if (entries.length === 0) entries = directory.list();
-  const names: Record<string, string | undefined> = isOnThePhone(directory)
+  const names: Record<string, string | undefined> = hasPathIds(directory)
     ? Object.fromEntries(entries.map(({ uri, name }) => [uri, name]))
     : JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '{}');
 
   async function rememberNames(): Promise<void> {
-    if (isOnThePhone(directory) || !entries.some((entry) => entry instanceof Directory)) return;
+    if (hasPathIds(directory) || !entries.some((entry) => entry instanceof Directory)) return;
     const present = Object.fromEntries(entries.map(({ uri }) => [uri, names[uri]]));
     await AsyncStorage.setItem(storageKey, JSON.stringify(present));
   }

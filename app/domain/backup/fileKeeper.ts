@@ -47,7 +47,8 @@ export function createFileKeeper(folder: Folder, ledger: Ledger, sha256: Sha256,
     async function secure(path: string) {
       const file = known.get(path);
       const finding = file ? await check(file) : 'bad';
-      const bytes = finding === 'whole' ? null : await read(path);
+      // One unreadable file must not keep all the others from being backed up.
+      const bytes = finding === 'whole' ? null : await read(path).catch(() => null);
       if (bytes) known.set(path, await keep(bytes, path));
       return finding;
     }

@@ -62,10 +62,16 @@ export function createBackupReader(folder: Folder, sha256: Sha256) {
       if (latest) found.installs.push([latest, ...earlier]);
     }
 
-    for (const name of await folder.list('')) {
-      if (name === POINTS) await addInstall('');
-      if (name.startsWith(INSTALL_PREFIX)) await addInstall(name);
+    // An install's folder can be inside an earlier one's, if that was the folder picked.
+    async function search(path: string, names: string[]): Promise<void> {
+      if (names.includes(POINTS)) await addInstall(path);
+      for (const name of names.filter((name) => name.startsWith(INSTALL_PREFIX) && !name.includes('.'))) {
+        const inner = joinPath(path, name);
+        await search(inner, (await folder.list(inner).catch(carryOn)) ?? []);
+      }
     }
+
+    await search('', await folder.list(''));
     found.installs.sort((a, b) => madeAt(b) - madeAt(a));
     return found;
   }
@@ -103,5 +109,6 @@ export async function deleteInstall(folder: Folder, install: string, step: Step)
     await step(index, shelves.length);
     await folder.remove(shelf);
   }
-  await folder.remove(install || FILES);
+  const isOnlyFiles = (await folder.list(install)).filter((name) => !name.startsWith('.')).join() === FILES;
+  await folder.remove(install && isOnlyFiles ? install : joinPath(install, FILES));
 }

@@ -164,3 +164,15 @@ test("an install's folder can be picked itself, and deleting it takes nothing el
   await deleteInstall(memoryFolder(inside), point.install, async () => {});
   expect([...inside.keys()]).toEqual(['Notes.txt']);
 });
+
+test("an install inside an earlier one's folder is found, and outlives the earlier one's deletion", async () => {
+  const phone = await aPhone(1);
+  await phone.backUp(1);
+  const [{ install }] = await phone.points();
+  for (const [path, bytes] of [...phone.cloud]) phone.cloud.set(`${install}/${path}`, bytes);
+  expect(await phone.points()).toHaveLength(2);
+
+  await deleteInstall(phone.folder, install, async () => {});
+  expect(await phone.points()).toMatchObject([{ install: `${install}/${install}` }]);
+  expect(phone.pictures()).toHaveLength(1);
+});

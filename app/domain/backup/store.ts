@@ -37,7 +37,8 @@ export interface Archive {
 /** The user's own storage. It reads every install's points, and writes and prunes only this install's. */
 export interface BackupStore {
   list(): Promise<PointList | 'unavailable'>;
-  upload(date: Day, archive: Archive): Promise<void>;
+  /** `leftOut` counts the files that the phone could not give. */
+  upload(date: Day, archive: Archive): Promise<{ leftOut: number }>;
   download(point: RestorePoint): Promise<Result<Download, Damage>>;
   prune(keep: number): Promise<void>;
 }
@@ -69,7 +70,7 @@ export function createBackupStore(folder: Folder, ledger: Ledger, sha256: Sha256
     return points;
   }
 
-  async function upload(date: Day, { about, settings, era, database, files, read }: Archive): Promise<void> {
+  async function upload(date: Day, { about, settings, era, database, files, read }: Archive) {
     const earlier = await settlePoints();
     const number = (earlier.at(-1)?.number ?? 0) + 1;
     if (!(await holdsLatestPoint(folder, ledger))) await ledger.doubtFiles(number);
@@ -105,6 +106,7 @@ export function createBackupStore(folder: Folder, ledger: Ledger, sha256: Sha256
     await folder.write(manifestPath(ledger, point), encodeJson(manifest));
     if (!(await hasManifest(folder, ledger, point))) throw new FolderError('refused');
     await ledger.savePoint({ ...point, finished: true });
+    return { leftOut: files.length - stored.length };
   }
 
   async function prune(keep: number): Promise<void> {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Loading } from '@/components/Loading';
 import { Notice } from '@/components/Notice';
 import { Row, RowGroup, SectionTitle } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
-import { View } from 'react-native';
 import { useBackupRun } from './backupStatus';
 import { BackUpButton } from './components/BackUpButton';
 import { BackupSummary } from './components/BackupSummary';

@@ -5,7 +5,7 @@ import type { Day } from '@/domain/calendar';
 import { createPersistedStore } from '@/store/createPersistedStore';
 
 interface BackupStatus {
-  last: { at: number; date: Day; placeKind: PlaceKind; install: string } | null;
+  last: { at: number; date: Day; placeKind: PlaceKind; install: string; leftOut: number } | null;
   /** The records have changed since the last backup. */
   changed: boolean;
   /** A backup was asked for or begun, and has not finished. */

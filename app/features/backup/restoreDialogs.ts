@@ -1,15 +1,15 @@
+import { places } from '@/device/places';
 import type { Place } from '@/device/places.types';
 import { splitPath, type Step } from '@/domain/backup/folder';
 import type { RestorePoint } from '@/domain/backup/reader';
 import { i18n } from '@/locales/i18n';
 import { confirm, tell } from '@/store/dialogs';
+import { findPointsIn } from './services/folders';
 import { restorePoint, undoRestore, type RestoreQuestions, type RestoreResult } from './services/restore';
 import type { SetAside } from './services/setAside';
 import { countText, currentFormat, problemText, whenText } from './wording';
-import { places } from '@/device/places';
-import { findPointsIn } from './services/folders';
 
-const MOST_NAMED = 6;
+const MOST_NAMED = 3;
 
 const andMore = ({ length }: unknown[]) =>
   length > MOST_NAMED ? [i18n.t('backup.restore.more', { count: length - MOST_NAMED })] : [];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { places } from '@/device/places';
+import { useBackupRun } from './backupStatus';
 import { backUpNow } from './services/backUp';
 import { adoptPlace } from './services/folders';
 import { useFolderAction } from './useFolderAction';
@@ -8,16 +9,17 @@ import { useFolderAction } from './useFolderAction';
 export function useBackUpActions() {
   const { t } = useTranslation();
 
-  const backUp = useFolderAction(async () => {
+  async function backUp(): Promise<void> {
     if (await backUpNow()) showToast(t('backup.backedUp'));
-  });
+    else if (useBackupRun.getState().problem === 'unset') await chooseFolder();
+  }
 
-  const chooseFolder = useFolderAction(async () => {
+  async function chooseFolder(): Promise<void> {
     const place = await places.pick();
     if (!place) return;
     await adoptPlace(place);
-    void backUp.run();
-  });
+    await backUp();
+  }
 
-  return { backUp, chooseFolder };
+  return { backUp: useFolderAction(backUp), chooseFolder: useFolderAction(chooseFolder) };
 }

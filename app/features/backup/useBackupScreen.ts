@@ -24,7 +24,7 @@ export function useBackupScreen() {
   const [setAside, setSetAside] = useState<SetAside[]>([]);
   const [kind, setKind] = useState<WorkKind>('restore');
   const [looks, setLooks] = useState(0);
-  const isBackingUp = useBackupRun(({ progress }) => progress !== null);
+  const runState = useBackupRun(({ progress, problem }) => (progress ? 'running' : problem));
   const lookAgain = () => setLooks((count) => count + 1);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function useBackupScreen() {
     return () => {
       wanted = false;
     };
-  }, [isBackingUp, looks]);
+  }, [runState, looks]);
 
   const work = useFolderAction(async (step, started: WorkKind, job: (step: Step) => Promise<void>) => {
     setKind(started);
@@ -69,11 +69,12 @@ export function useBackupScreen() {
     work.run('copy', async (step) => {
       const place = await places.pick();
       if (!place) return;
-      const folderName = await copyEverything(place.folder, step);
+      const { folderName, leftOut } = await copyEverything(place.folder, step);
       void tell({
         tone: 'go',
         title: t('backup.move.writtenTitle'),
         message: t('backup.move.written', { folderName }),
+        details: leftOut > 0 ? [t('backup.status.leftOut', { count: leftOut })] : [],
       });
     });
 

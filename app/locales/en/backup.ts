@@ -12,6 +12,10 @@ export const backup = {
     waiting: 'Not backed up yet: {{what}}',
     everything: 'all your records',
     edits: 'your latest changes',
+    leftOut_one:
+      '{{count, count}} photo or file was left out, because it is missing or unreadable on this phone.',
+    leftOut_other:
+      '{{count, count}} photos or files were left out, because they are missing or unreadable on this phone.',
   },
   count: {
     job_one: '{{count, count}} job',
@@ -36,8 +40,9 @@ export const backup = {
     name: {
       iCloud: 'Saved to iCloud Drive',
       cloud: 'Saved to your cloud drive',
-      phone: 'Saved to “{{name}}”',
-      computer: 'Saved to “{{name}}”',
+      phone: 'Saved to a folder on this phone',
+      computer: 'Saved to a folder on this computer',
+      named: 'Saved to “{{name}}”',
     },
     advice: {
       iCloud: 'iCloud uploads each backup in the background, as long as your iCloud storage has room.',
@@ -149,7 +154,7 @@ export const backup = {
     title: 'New phone',
     write: 'Copy everything to a folder',
     writeDetail: 'For another iPhone or Android phone to restore from',
-    writtenTitle: 'Everything is copied',
+    writtenTitle: 'The copy is ready',
     written:
       'On the new phone, tap “I have a backup” and pick the folder “{{folderName}}”, or the one that holds it.',
     read: 'Restore from a folder',

@@ -10,7 +10,7 @@ export const firstRun = {
   otherFolder: 'Pick another folder',
   startFresh: 'Start fresh',
   companyTitle: 'Your company',
-  companyLine: 'The name and logo go on your reports.',
+  companyLine: 'The name is all you need. You can change it later.',
   companyName: 'Company name',
   start: 'Get started',
   trouble: {

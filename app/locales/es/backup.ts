@@ -14,6 +14,10 @@ export const backup: typeof english = {
     waiting: 'Falta respaldar: {{what}}',
     everything: 'todos tus registros',
     edits: 'tus últimos cambios',
+    leftOut_one:
+      '{{count, count}} foto o archivo quedó fuera porque falta o no se puede leer en este teléfono.',
+    leftOut_other:
+      '{{count, count}} fotos o archivos quedaron fuera porque faltan o no se pueden leer en este teléfono.',
   },
   count: {
     job_one: '{{count, count}} obra',
@@ -38,8 +42,9 @@ export const backup: typeof english = {
     name: {
       iCloud: 'Se guarda en iCloud Drive',
       cloud: 'Se guarda en tu nube',
-      phone: 'Se guarda en “{{name}}”',
-      computer: 'Se guarda en “{{name}}”',
+      phone: 'Se guarda en una carpeta de este teléfono',
+      computer: 'Se guarda en una carpeta de esta computadora',
+      named: 'Se guarda en “{{name}}”',
     },
     advice: {
       iCloud: 'iCloud sube cada respaldo en segundo plano, siempre que tengas espacio en iCloud.',
@@ -141,7 +146,7 @@ export const backup: typeof english = {
       'Todo lo demás está completo y aún no ha cambiado nada. Si tu nube sigue sincronizando, cancela e inténtalo más tarde.',
     restoreRest: 'Restaurar lo demás',
     badPhoto: 'Foto de {{job}}, {{date}}',
-    badLogo: 'Logo de la empresa',
+    badLogo: 'Logotipo de la empresa',
     more: 'y {{count, count}} más',
   },
   undo: {
@@ -154,7 +159,7 @@ export const backup: typeof english = {
     title: 'Teléfono nuevo',
     write: 'Copiar todo a una carpeta',
     writeDetail: 'Para restaurarlo en otro iPhone o Android',
-    writtenTitle: 'Todo quedó copiado',
+    writtenTitle: 'La copia está lista',
     written:
       'En el teléfono nuevo, toca “Tengo un respaldo” y elige la carpeta “{{folderName}}” o la que la contiene.',
     read: 'Restaurar desde una carpeta',

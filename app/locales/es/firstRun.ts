@@ -12,7 +12,7 @@ export const firstRun: typeof english = {
   otherFolder: 'Elegir otra carpeta',
   startFresh: 'Empezar de cero',
   companyTitle: 'Tu empresa',
-  companyLine: 'El nombre y el logo van en tus informes.',
+  companyLine: 'Solo hace falta el nombre. Puedes cambiarlo después.',
   companyName: 'Nombre de la empresa',
   start: 'Empezar',
   trouble: {

@@ -29,6 +29,9 @@ export function BackupSummary({ children }: { children?: ReactNode }) {
 
   const what =
     added?.map(countText).join(', ') || t(last ? 'backup.status.edits' : 'backup.status.everything');
+  const upToDate = last?.leftOut
+    ? t('backup.status.leftOut', { count: last.leftOut })
+    : t('backup.status.upToDate');
   const isOnPhoneOnly = last?.placeKind === 'phone';
   const isSafe = last && !isOnPhoneOnly && !problem;
   return (
@@ -41,7 +44,7 @@ export function BackupSummary({ children }: { children?: ReactNode }) {
             ? t('backup.status.last', { date: format.dayAndTime(last.at, timeZone) })
             : t('backup.status.never')
         }
-        detail={isBehind ? t('backup.status.waiting', { what }) : t('backup.status.upToDate')}
+        detail={isBehind ? t('backup.status.waiting', { what }) : upToDate}
       />
       {progress && <FileProgress label={t('backup.backingUp')} progress={progress} />}
       {problem || isOnPhoneOnly || children ? (

@@ -11,7 +11,11 @@ export function PlaceRow({ place }: { place: Place | null }) {
   return (
     <Row
       icon="folder-outline"
-      label={place ? t(`backup.place.name.${place.kind}`, { name: place.name }) : t('backup.place.choose')}
+      label={
+        place
+          ? t(`backup.place.name.${place.name ? 'named' : place.kind}`, { name: place.name })
+          : t('backup.place.choose')
+      }
       detail={place && t(`backup.place.advice.${place.kind}`)}
       onPress={places.userChoosesBackupPlace ? chooseFolder.run : undefined}
     />

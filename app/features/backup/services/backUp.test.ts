@@ -2,7 +2,7 @@ import { addJob, addPhotos, listPoints, noStep, turnOnCloud } from '@test/backup
 import { memoryFolder } from '@test/memoryFolder';
 import { files } from '@/device/files';
 import { useBackupRun, useBackupStatus } from '../backupStatus';
-import { backUpIfDue, stopBackup } from './backUp';
+import { backUpIfDue, backUpNow, stopBackup } from './backUp';
 import { saveJobPhotos } from './saveJobPhotos';
 import { createQuiet } from './steps';
 
@@ -48,4 +48,15 @@ test("saving a job's photos twice makes a second folder, and counts a photo whos
     missing: 1,
   });
   expect(written.size).toBe(5);
+});
+
+test('a file that cannot be read is counted as left out, and goes into the next backup', async () => {
+  await turnOnCloud();
+  await addJob('Kitchen', 2);
+  const reads = jest.spyOn(files, 'readBytes').mockRejectedValueOnce(new Error('EIO'));
+  for (const leftOut of [1, 0]) {
+    expect(await backUpNow()).toBe(true);
+    expect(useBackupStatus.getState().last).toMatchObject({ leftOut });
+  }
+  reads.mockRestore();
 });

@@ -10,7 +10,6 @@ import { isStorageFull } from '@/device/storageFull';
 import { FolderError, type Problem, type Step } from '@/domain/backup/folder';
 import { DAYS_KEPT } from '@/domain/backup/retention';
 import { createBackupStore, type BackupStore } from '@/domain/backup/store';
-import type { Day } from '@/domain/calendar';
 import { createLock } from '@/domain/lock';
 import { dayOf } from '@/domain/timeZone';
 import { usePreferences } from '@/store/preferences';
@@ -35,14 +34,14 @@ export function insteadOfBackup<Value>(work: () => Promise<Value>): Promise<Valu
 export const problemWith = (place: Place | null): Problem =>
   !place ? 'unset' : place.kind === 'iCloud' ? 'off' : 'refused';
 
-/** Makes a restore point of the records as they stand, and gives its date. */
-export async function uploadRecords(store: BackupStore, now: number): Promise<Day> {
+/** Makes a restore point of the records as they stand. */
+export async function uploadRecords(store: BackupStore, now: number) {
   const { era } = useBackupStatus.getState();
   const snapshot = await readAtOneInstant((connection) => readSnapshot(connection, now));
   if (!snapshot) throw new Error('There is nothing to back up before first run');
   const { date } = snapshot.about;
-  await store.upload(date, { ...snapshot, era, settings: usePreferences.getState(), read: readIfThere });
-  return date;
+  const archive = { ...snapshot, era, settings: usePreferences.getState(), read: readIfThere };
+  return { date, ...(await store.upload(date, archive)) };
 }
 
 async function reachPlace(afterTap: boolean): Promise<Place> {
@@ -58,9 +57,9 @@ function backUpTo({ folder, kind }: Place, step: Step): Promise<void> {
     const store = createBackupStore(folder, ledger, sha256, step);
     const at = Date.now();
     useBackupStatus.setState({ changed: false, queued: true });
-    const date = await uploadRecords(store, at);
+    const uploaded = await uploadRecords(store, at);
     useBackupStatus.setState(({ changed, atRiskSince }) => ({
-      last: { at, date, placeKind: kind, install: ledger.install },
+      last: { ...uploaded, at, placeKind: kind, install: ledger.install },
       queued: false,
       atRiskSince: kind === 'phone' ? (atRiskSince ?? at) : changed ? at : null,
     }));

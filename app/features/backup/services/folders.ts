@@ -55,17 +55,17 @@ export function adoptPlace(place: PickedPlace): Promise<void> {
   });
 }
 
-/** Writes one restore point, whole, into a new folder, and gives that folder's name. */
-export function copyEverything(folder: Folder, step: Step): Promise<string> {
+/** Writes one restore point, whole, into a new folder. */
+export function copyEverything(folder: Folder, step: Step) {
   const install = newInstallName();
   return insteadOfBackup(async () => {
     try {
       await step(0, 0);
-      await withOwnConnection(':memory:', async (connection) => {
+      const { leftOut } = await withOwnConnection(':memory:', async (connection) => {
         const ledger = await openLedger(connection, install);
-        await uploadRecords(createBackupStore(folder, ledger, sha256, step), Date.now());
+        return uploadRecords(createBackupStore(folder, ledger, sha256, step), Date.now());
       });
-      return install;
+      return { folderName: install, leftOut };
     } catch (error) {
       await deleteInstall(folder, install, async () => {}).catch(() => {});
       throw error;

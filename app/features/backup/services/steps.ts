@@ -10,14 +10,16 @@ export class StoppedError extends Error {}
 const isInBackground = () => AppState.currentState === 'background';
 
 /** Ends early when the app leaves the screen, where timers can stand still and there are no taps to wait for. */
-async function pause(ms: number): Promise<void> {
+async function standBack(ms: number, signal: AbortSignal): Promise<void> {
   if (isInBackground()) return;
   await new Promise<void>((resolve) => {
     const timer = setTimeout(finish, ms);
     const leaving = AppState.addEventListener('change', finish);
+    signal.addEventListener('abort', finish);
     function finish() {
       clearTimeout(timer);
       leaving.remove();
+      signal.removeEventListener('abort', finish);
       resolve();
     }
   });
@@ -29,7 +31,7 @@ export function createStep(signal: AbortSignal, report: (progress: Progress) => 
   return async (done, total) => {
     if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
       report({ done, total });
-      await pause(0);
+      await standBack(0, signal);
       reportedAt = performance.now();
     }
     if (signal.aborted) throw new StoppedError();
@@ -46,7 +48,7 @@ export function createQuiet() {
     async wait(signal: AbortSignal): Promise<void> {
       while (disturbed && !signal.aborted) {
         disturbed = false;
-        await pause(QUIET_MS);
+        await standBack(QUIET_MS, signal);
       }
     },
   };
