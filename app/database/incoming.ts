@@ -78,7 +78,8 @@ function stepsFor(incoming: SQLiteDatabase) {
       }
       // The other phone's unfinished work on its files, and its subscription, mean nothing here.
       await incoming.execAsync(`PRAGMA foreign_keys = ON;
-        DELETE FROM photo WHERE state <> 'ready'; DELETE FROM deletedPhoto; DELETE FROM entitlement`);
+        DELETE FROM photo WHERE state <> 'ready'; DELETE FROM deletedPhoto;
+        UPDATE payrollState SET unfinishedFolder = NULL; DELETE FROM entitlement`);
       return null;
     },
 

@@ -13,7 +13,8 @@ import {
 } from '@test/backup';
 import { aNote, aPhoto, PRO } from '@test/records';
 import { seed } from '@test/seed';
-import { withLiveConnection } from '@/database/connection';
+import { database, withLiveConnection } from '@/database/connection';
+import { updatePayrollState } from '@/database/payrollSetup';
 import { FILE_COLUMNS } from '@/database/snapshot';
 import { files } from '@/device/files';
 import { FolderError } from '@/domain/backup/folder';
@@ -57,12 +58,16 @@ async function spoilFile(point, path: string) {
   );
 }
 
-test('every column that holds a path is backed up', async () => {
+test('every column that holds a path is either backed up or emptied by a restore', async () => {
   const columns = await withLiveConnection((connection) =>
     connection.getAllAsync(`SELECT t.name AS "table", c.name FROM sqlite_master t, pragma_table_info(t.name) c
-      WHERE t.type = 'table' AND t.name <> 'deletedPhoto' AND (c.name LIKE '%path' OR c.name LIKE '%uri')`),
+      WHERE t.type = 'table' AND (c.name LIKE '%path' OR c.name LIKE '%uri' OR c.name LIKE '%folder')`),
   );
-  expect(Object.fromEntries(columns.map(({ table, name }) => [table, name]))).toEqual(FILE_COLUMNS);
+  expect(Object.fromEntries(columns.map(({ table, name }) => [table, name]))).toEqual({
+    ...FILE_COLUMNS,
+    deletedPhoto: 'filePath',
+    payrollState: 'unfinishedFolder',
+  });
 });
 
 test('the theme and language come back, but not Crew mode or the subscription', async () => {
@@ -229,9 +234,11 @@ test("the other phone's half-saved shots and waiting deletes do not come along",
     photo: [aPhoto({ jobId: kitchen.id, state: 'pending' })],
     deletedPhoto: [{ id: 'x', filePath: 'photos' }],
   });
+  await updatePayrollState(database(), { unfinishedFolder: 'photos' });
   const point = await aPoint();
   await moveToPhoneWithPorch();
   await restore(point);
   const { rows } = await phoneContents();
   expect([rows.photo.length, rows.deletedPhoto]).toEqual([3, []]);
+  expect(rows.payrollState).toMatchObject([{ unfinishedFolder: null }]);
 });
