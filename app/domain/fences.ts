@@ -24,6 +24,7 @@ export const OLDEST_USABLE_FIX_MS = 60_000;
 
 const EARTH_RADIUS_M = 6_371_000;
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
+const METERS_PER_DEGREE = radians(EARTH_RADIUS_M);
 
 export function distanceM(a: Point, b: Point): number {
   const haversine =
@@ -48,8 +49,10 @@ export function isUsable(fix: Fix | null, now: number): boolean {
 }
 
 export function isInside(fence: Fence, position: Position): boolean {
+  const reachM = fence.radiusM + Math.min(position.accuracyM ?? 0, WORST_USABLE_ACCURACY_M);
+  // Latitude alone rules out nearly every fence, with no trigonometry.
   return (
-    distanceM(fence, position) <= fence.radiusM + Math.min(position.accuracyM ?? 0, WORST_USABLE_ACCURACY_M)
+    Math.abs(fence.lat - position.lat) * METERS_PER_DEGREE <= reachM && distanceM(fence, position) <= reachM
   );
 }
 
@@ -63,7 +66,6 @@ export function nearestFence<Site extends Fence>(jobs: readonly Site[], position
   return nearest;
 }
 
-const METERS_PER_DEGREE = radians(EARTH_RADIUS_M);
 const wrapLongitude = (degrees: number) => ((((degrees + 180) % 360) + 360) % 360) - 180;
 
 /** Meters on a flat plan around a point, which is true enough across a job site. */

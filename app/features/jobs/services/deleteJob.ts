@@ -2,6 +2,7 @@ import { inTransaction } from '@/database/connection';
 import { countJobRecords, deleteJobRecords } from '@/database/jobs';
 import { accept } from '@/domain/result';
 import { noteJobDeleted } from '@/features/backup/services/notableChanges';
+import { removeReportFiles } from '@/features/reports/services/reportFiles';
 import { hoursLostWithJob } from '@/features/timesheet/services/hoursLost';
 import { checkNobodyOnTheClock } from './saveJob';
 
@@ -21,5 +22,6 @@ export async function deleteJob(jobId: string) {
     const allowed = await checkNobodyOnTheClock(db, jobId);
     return allowed.ok ? accept(await deleteJobRecords(db, jobId)) : allowed;
   });
+  if (deleted.ok) await removeReportFiles(deleted.value);
   return deleted;
 }

@@ -6,6 +6,7 @@ import { pictures } from '@/device/pictures';
 import { isStorageFull } from '@/device/storageFull';
 import type { Company } from '@/domain/records/company';
 import { accept, refuse, type Result } from '@/domain/result';
+import { isTooLarge } from '@/features/photos/services/pictureLimits';
 
 // PNG keeps a see-through background, and this size is sharp in a report's header.
 const LOGO = { longSide: 400, quality: 1, format: 'png' } as const;
@@ -16,6 +17,7 @@ export async function storeLogo(
 ): Promise<Result<string, { kind: 'unreadable' | 'tooLarge' }>> {
   const path = `logos/${newId()}.png`;
   try {
+    if (await isTooLarge(sourceUri)) return refuse({ kind: 'tooLarge' });
     await files.moveIn((await pictures.resize(sourceUri, LOGO)).uri, path);
     return accept(path);
   } catch (error) {

@@ -1,2 +1,0 @@
-// The sheet library's own input calls a method that react-native-web lacks.
-export { TextInput as SheetTextInput } from 'react-native';
