@@ -36,5 +36,5 @@ export function splitPath(path: string): { parent: string; name: string } {
   return { parent: path.slice(0, Math.max(cut, 0)), name: path.slice(cut + 1) };
 }
 
-/** Awaited before each file of a long job. It shows progress, and may wait, or throw to stop the job. */
+/** Awaited before each file of a long job: it may wait, or throw to stop it. A total of 0 is work that is not counted. */
 export type Step = (done: number, total: number) => Promise<void>;

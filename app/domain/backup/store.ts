@@ -81,7 +81,9 @@ export function createBackupStore(folder: Folder, ledger: Ledger, sha256: Sha256
       read,
       step,
     );
+    await step(0, 0);
     const snapshot = await keeper.keep(database);
+    await step(0, 0);
     const fileList = await keeper.keep(encodeJson(stored.map(([path, file]) => [path, addressOf(file)])));
 
     const fileIds = [snapshot.id, fileList.id, ...stored.map(([, file]) => file.id)];

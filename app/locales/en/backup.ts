@@ -156,7 +156,7 @@ export const backup = {
     writeDetail: 'For another iPhone or Android phone to restore from',
     writtenTitle: 'The copy is ready',
     written:
-      'On the new phone, tap “I have a backup” and pick the folder “{{folderName}}”, or the one that holds it.',
+      'Bring the folder “{{folderName}}” to the new phone, by cloud drive or USB. There, tap “I have a backup” and pick it.',
     read: 'Restore from a folder',
     readDetail: 'One that another phone wrote',
     picked: 'In the folder you picked',

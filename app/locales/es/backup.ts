@@ -161,7 +161,7 @@ export const backup: typeof english = {
     writeDetail: 'Para restaurarlo en otro iPhone o Android',
     writtenTitle: 'La copia está lista',
     written:
-      'En el teléfono nuevo, toca “Tengo un respaldo” y elige la carpeta “{{folderName}}” o la que la contiene.',
+      'Lleva la carpeta “{{folderName}}” al teléfono nuevo, por la nube o por USB. Ahí, toca “Tengo un respaldo” y elígela.',
     read: 'Restaurar desde una carpeta',
     readDetail: 'Una que haya creado otro teléfono',
     picked: 'En la carpeta que elegiste',

@@ -28,9 +28,11 @@ async function standBack(ms: number, signal: AbortSignal): Promise<void> {
 /** Reports progress a few times a second, lets taps through as it does, and stops on the signal. */
 export function createStep(signal: AbortSignal, report: (progress: Progress) => void): Step {
   let reportedAt = -Infinity;
+  let progress = { done: 0, total: 0 };
   return async (done, total) => {
+    if (total > 0) progress = { done, total };
     if (performance.now() - reportedAt >= REPORT_EVERY_MS) {
-      report({ done, total });
+      report(progress);
       await standBack(0, signal);
       reportedAt = performance.now();
     }
