@@ -9,7 +9,7 @@ export type ReportTemplate = (typeof REPORT_TEMPLATES)[number];
 export type ReportAudience = (typeof REPORT_AUDIENCES)[number];
 export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
-/** What sets one report apart from another. Edits and ticks belong to one of these. */
+/** What sets one report apart from another. An edited text belongs to one of these. */
 export type ReportChoice = {
   jobId: string;
   template: ReportTemplate;

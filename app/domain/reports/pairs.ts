@@ -1,7 +1,6 @@
-import { groupBy } from '../collections';
 import type { Photo, PhotoCategory } from '../records/photo';
 import type { PhotoPair } from '../records/report';
-import { foldText } from '../text';
+import { byArea } from './areas';
 
 function pairWithinArea(photos: readonly Photo[]): PhotoPair[] {
   const ofCategory = (wanted: PhotoCategory) => photos.filter(({ category }) => category === wanted);
@@ -19,10 +18,11 @@ function pairWithinArea(photos: readonly Photo[]): PhotoPair[] {
 
 /** The photos are in time order. Pairs that the user made hold for as long as both photos are among them. */
 export function pairPhotos(photos: readonly Photo[], chosen: readonly PhotoPair[] | null): PhotoPair[] {
-  if (!chosen)
-    return [...groupBy(photos, ({ area }) => foldText(area ?? '')).values()].flatMap(pairWithinArea);
   const unused = new Set(photos.map(({ id }) => id));
-  return chosen.filter(({ beforeId, afterId }) => unused.delete(beforeId) && unused.delete(afterId));
+  const holding =
+    chosen?.filter(({ beforeId, afterId }) => unused.delete(beforeId) && unused.delete(afterId)) ?? [];
+  if (holding.length > 0 || chosen?.length === 0) return holding;
+  return byArea(photos).flatMap(([, ofArea]) => pairWithinArea(ofArea));
 }
 
 /** Puts one photo where another is. If it was paired already, the two trade places. */

@@ -14,6 +14,7 @@ export const reports = {
   dates: 'Dates',
   quickDates: 'Quick dates',
   range: { today: common.today, yesterday: common.yesterday, week: '7 days', wholeJob: 'Whole job' },
+  quietDates: 'These dates have no photos or notes yet.',
   useDay: 'Use {{day}}',
   language: 'Report language',
   languageName: 'English',

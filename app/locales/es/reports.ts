@@ -15,6 +15,7 @@ export const reports: typeof english = {
   dates: 'Fechas',
   quickDates: 'Fechas rápidas',
   range: { today: common.today, yesterday: common.yesterday, week: '7 días', wholeJob: 'Toda la obra' },
+  quietDates: 'Estas fechas aún no tienen fotos ni notas.',
   useDay: 'Usar el {{day}}',
   language: 'Idioma del informe',
   languageName: 'Español',

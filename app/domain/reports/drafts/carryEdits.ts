@@ -58,7 +58,7 @@ export function carryEdits(
   written: WrittenText,
   privateIds: readonly string[],
 ): Body {
-  if (JSON.stringify(basis) === JSON.stringify(written))
+  if (basis === written || JSON.stringify(basis) === JSON.stringify(written))
     return { text, clashingLines: [], textKeepingClashes: text };
 
   const renumbered = (old: string) => renumberPhotos(old, basis.photoIds, written.photoIds).split('\n');

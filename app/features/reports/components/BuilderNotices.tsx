@@ -51,6 +51,9 @@ export function BuilderNotices({ report, lastRecordedDay, onChoose }: BuilderNot
       {obstacle && !(lacksPairs && obstacle.kind === 'nothingRecorded') && (
         <Notice {...obstacleWords(obstacle)} action={actions[obstacle.kind]} />
       )}
+      {!obstacle && audience !== 'changeOrder' && actions.nothingRecorded && (
+        <Notice tone="accent" message={t('reports.quietDates')} action={actions.nothingRecorded} />
+      )}
       {lacksPairs && <Notice tone="accent" message={t('reports.pairs.none')} />}
       {audience === 'gc' && stillWorking.length > 0 && (
         <Notice icon="time-outline" message={t('reports.stillWorking', { count: stillWorking.length })} />

@@ -1,13 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChoiceChips } from '@/components/Chip';
+import { useWindowDimensions, View } from 'react-native';
+import { Chip, ChoiceChips } from '@/components/Chip';
 import { DateRangeField } from '@/components/DateField';
-import { Text } from '@/components/Text';
+import { Labeled } from '@/components/Field';
 import { addDays, type Day, type DayRange } from '@/domain/calendar';
-import { rangeOf, REPORT_AUDIENCES, REPORT_TEMPLATES, type ReportChoice } from '@/domain/records/report';
+import {
+  rangeOf,
+  REPORT_AUDIENCES,
+  REPORT_TEMPLATES,
+  type ReportAudience,
+  type ReportChoice,
+  type ReportTemplate,
+} from '@/domain/records/report';
 import { REPORT_ICONS } from '../reportIcons';
 
+const HALF = { flexBasis: '45%', flexGrow: 1, justifyContent: 'flex-start' } as const;
 const PRESETS = ['today', 'yesterday', 'week', 'wholeJob'] as const;
+
+interface ChoiceGridProps<Value> {
+  label: string;
+  values: readonly Value[];
+  chosen: Value;
+  nameOf(value: Value): string;
+  onChoose(value: Value): void;
+}
+
+/** Two by two, so that all four show on the narrowest phone. */
+function ChoiceGrid<Value extends ReportAudience | ReportTemplate>({
+  label,
+  values,
+  chosen,
+  nameOf,
+  onChoose,
+}: ChoiceGridProps<Value>) {
+  const hasLargeText = useWindowDimensions().fontScale > 1.15;
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {values.map((value) => (
+        <Chip
+          key={value}
+          role="radio"
+          style={hasLargeText ? undefined : HALF}
+          label={nameOf(value)}
+          icon={REPORT_ICONS[value]}
+          selected={value === chosen}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </View>
+  );
+}
 
 interface ChoiceFieldsProps {
   choice: ReportChoice;
@@ -29,31 +71,24 @@ export function ChoiceFields({ choice, today, wholeJob, onChoose }: ChoiceFields
 
   return (
     <>
-      <View className="gap-1.5">
-        <ChoiceChips
+      <Labeled label={t('reports.audience')} hint={t(`reports.sees.${choice.audience}`)}>
+        <ChoiceGrid
           label={t('reports.audience')}
-          options={REPORT_AUDIENCES.map((value) => ({
-            value,
-            label: t(`reportText.audience.${value}`),
-            icon: REPORT_ICONS[value],
-          }))}
-          value={choice.audience}
-          onChange={(audience) => onChoose({ audience })}
+          values={REPORT_AUDIENCES}
+          chosen={choice.audience}
+          nameOf={(audience) => t(`reportText.audience.${audience}`)}
+          onChoose={(audience) => onChoose({ audience })}
         />
-        <Text variant="small" color="muted">
-          {t(`reports.sees.${choice.audience}`)}
-        </Text>
-      </View>
-      <ChoiceChips
-        label={t('reports.template')}
-        options={REPORT_TEMPLATES.map((value) => ({
-          value,
-          label: t(`reportText.template.${value}`),
-          icon: REPORT_ICONS[value],
-        }))}
-        value={choice.template}
-        onChange={(template) => onChoose({ template })}
-      />
+      </Labeled>
+      <Labeled label={t('reports.template')}>
+        <ChoiceGrid
+          label={t('reports.template')}
+          values={REPORT_TEMPLATES}
+          chosen={choice.template}
+          nameOf={(template) => t(`reportText.template.${template}`)}
+          onChoose={(template) => onChoose({ template })}
+        />
+      </Labeled>
       <View className="gap-2">
         <DateRangeField
           label={t('reports.dates')}

@@ -11,7 +11,7 @@ import { deleteJobNote, nextChangeOrderNumber } from '@/database/jobNotes';
 import { updatePhotos } from '@/database/photos';
 import { files } from '@/device/files';
 import { REPORT_AUDIENCES, REPORT_FORMATS, REPORT_TEMPLATES } from '@/domain/records/report';
-import { saveText } from './drafts';
+import { saveText, setTicked } from './drafts';
 import { exportReport } from './exportReport';
 import { loadReport } from './loadReport';
 import { clearInterruptedExports, deleteReport } from './reportFiles';
@@ -88,6 +88,17 @@ test('a photo made private during the export, or moved to another job, stays out
   expect(await contentOf('html', { template: 'punch', audience: 'changeOrder' })).not.toMatch(
     /Soft plywood|image\/jpeg/,
   );
+});
+
+test('an untick holds in another language and range, where an edit does not', async () => {
+  const spanishWeek = { language: 'es', rangeStart: '2027-03-03' };
+  await saveText(aChoice(), 'Just for today.', (await loadReport(database(), aChoice())).written);
+  await setTicked(aChoice(), [photo.id], false);
+  expect(await contentOf('html', spanishWeek)).not.toMatch(/Soft plywood|Just for today/);
+  await setTicked(aChoice(spanishWeek), [photo.id], true);
+  expect(await contentOf('html')).toContain('Soft plywood');
+  await setTicked(aChoice(), [photo.id], false);
+  expect(await contentOf('html', spanishWeek)).not.toContain('Soft plywood');
 });
 
 test('a cancel during printing keeps nothing', async () => {
