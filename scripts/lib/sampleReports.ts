@@ -2,6 +2,7 @@ import { insertRecords } from '@test/records';
 import { openSqlJs } from '@test/sqlJsConnection';
 import { createDb, type Connection } from '@/database/driver';
 import { migrate } from '@/database/migrate';
+import type { Day } from '@/domain/calendar';
 import { letterheadOf } from '@/domain/print/frame';
 import type { Language } from '@/domain/records/language';
 import type { ReportChoice } from '@/domain/records/report';
@@ -10,13 +11,15 @@ import { reportHtml } from '@/domain/reports/output/document';
 import { completeChoice } from '@/features/reports/services/completeChoice';
 import { loadReport } from '@/features/reports/services/loadReport';
 import { sampleCompany } from '../sample-company';
+import { timelineOf } from '../sample-company/timeline';
 
-// Fixed, so that two runs can be compared. The reports are made on the story's last workday.
-const [LAST_WORKDAY, DAY_AFTER] = ['2026-10-16', '2026-10-17'];
+// Fixed, so that two runs can be compared.
+const A_SATURDAY = '2026-10-17';
 
-/** Writes reports of the sample company's main job, on the Report Builder's own defaults. */
-export async function sampleReports(language: Language) {
-  const { records, files } = await sampleCompany(DAY_AFTER, language);
+/** Writes reports of the sample company's main job on its last workday, with the Report Builder's own defaults. */
+export async function sampleReports(language: Language, today: Day = A_SATURDAY) {
+  const { records, files } = await sampleCompany(today, language);
+  const lastWorkday = timelineOf(today, language).day(9);
   const connection = (await openSqlJs()) as Connection;
   await migrate(connection);
   const db = createDb(connection);
@@ -35,11 +38,12 @@ export async function sampleReports(language: Language) {
   );
 
   return async (chosen: Partial<ReportChoice>) => {
-    const { choice } = await completeChoice(db, { jobId: 'kitchen', ...chosen }, LAST_WORKDAY, language);
+    const { choice } = await completeChoice(db, { jobId: 'kitchen', ...chosen }, lastWorkday, language);
     const report = await loadReport(db, choice);
     if (!report) throw new Error(`The sample company has no job ${choice.jobId}`);
     return {
-      text: report.body.text,
+      choice,
+      report,
       html: reportHtml(report, letterhead, pictures),
       csv: reportCsv(report.facts, report.wording),
     };
