@@ -13,21 +13,25 @@ const PICTURE = { imageType: 'jpg', quality: 0.85, skipProcessing: true } as con
 const BEAT_MS = 50;
 const MOST_BEATS = 300;
 
-class CameraStalled extends Error {}
-
 const isNotReady = (error: unknown) => (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
 
 /** Takes pictures in turn, as iOS refuses a second while one is pending. Early ones wait for the camera to start. */
 export function createCaptureQueue() {
   const turns = createLock();
   let camera: CameraView | null = null;
-  let stalls = 0;
+  // Taps share their fate: when the camera stalls or goes, all that are queued fail at once.
+  let session = { isOver: false };
 
-  async function capture(): Promise<string> {
+  function endSession() {
+    session.isOver = true;
+    session = { isOver: false };
+  }
+
+  async function capture(tappedIn: typeof session): Promise<string> {
     // The tap's answer is drawn first.
     await pause();
     let taking: Promise<{ uri: string }> | undefined;
-    for (let beat = 0; beat < MOST_BEATS; beat++) {
+    for (let beat = 0; beat < MOST_BEATS && (taking || !tappedIn.isOver); beat++) {
       const waiting = pause(BEAT_MS);
       try {
         taking ??= camera?.takePictureAsync({ ...PICTURE });
@@ -39,19 +43,20 @@ export function createCaptureQueue() {
         await waiting;
       }
     }
-    stalls += 1;
-    throw new CameraStalled();
+    if (!tappedIn.isOver) endSession();
+    throw new Error('The camera has stopped');
   }
 
   return {
     /** Give it the camera once that is ready, and null when it goes. */
     attach(ready: CameraView | null) {
       camera = ready;
+      if (!ready) endSession();
     },
-    /** The picture's URI, for `files.moveIn`. A stall fails every tap queued behind it at once. */
+    /** The picture's URI, for `files.moveIn`. */
     take(): Promise<string> {
-      const stallsAtTap = stalls;
-      return turns.run(() => (stalls === stallsAtTap ? capture() : Promise.reject(new CameraStalled())));
+      const tappedIn = session;
+      return turns.run(() => capture(tappedIn));
     },
   };
 }

@@ -2,9 +2,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from './files.types';
 import { newId } from './ids';
 
+// Paths also come from restored databases, which anyone could have edited.
+function withinStorage(path: string): string {
+  if (/(^|[\\/])(\.|%2e){2}([\\/]|$)/i.test(path)) throw new Error('The path leads out of app storage');
+  return path;
+}
+
 // Looked up each time, since iOS moves the app's container on an update.
-const fileAt = (path: string) => new File(Paths.document, path);
-const folderAt = (path: string) => new Directory(Paths.document, path);
+const fileAt = (path: string) => new File(Paths.document, withinStorage(path));
+const folderAt = (path: string) => new Directory(Paths.document, withinStorage(path));
 
 async function moveIn(sourceUri: string, path: string): Promise<void> {
   const target = fileAt(path);
@@ -23,9 +29,9 @@ async function placeWhole(path: string, fill: (scratch: File) => Promise<void> |
 }
 
 export const files: Files = {
-  readBytes: (path) => fileAt(path).bytes(),
-  readText: (path) => fileAt(path).text(),
-  readBase64: (path) => fileAt(path).base64(),
+  readBytes: async (path) => fileAt(path).bytes(),
+  readText: async (path) => fileAt(path).text(),
+  readBase64: async (path) => fileAt(path).base64(),
   write: (path, content) => placeWhole(path, (scratch) => scratch.write(content)),
   copyIn: (sourceUri, path) => placeWhole(path, (scratch) => new File(sourceUri).copy(scratch)),
   moveIn,

@@ -1,8 +1,13 @@
 import type { Files } from './files.types';
 import { underHandle, unlessMissing } from './folders/browserHandles';
 
-const { read, write, list, remove } = underHandle(async () =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true }),
+let root: Promise<FileSystemDirectoryHandle> | undefined;
+
+const { read, write, list, remove } = underHandle(
+  () =>
+    (root ??= navigator.storage
+      .getDirectory()
+      .then((top) => top.getDirectoryHandle('files', { create: true }))),
 );
 
 // Sources are blob: and data: URIs, so this never reaches the network.

@@ -7,7 +7,7 @@ export interface ResizeOptions {
   format: 'jpeg' | 'png';
 }
 
-export interface ResizedPicture extends PictureSize {
+interface ResizedPicture extends PictureSize {
   /** A scratch file, for `files.moveIn`. */
   uri: string;
   sourceWidth: number;

@@ -114,13 +114,17 @@ test('a capture that fails on a full disk is put down to space, and leaves no ro
   await expectPhotos([]);
 });
 
-test('a camera that hangs fails all its queued taps after one wait', async () => {
+test.each([
+  ['hangs', { takePictureAsync: () => FOREVER }, 15_100],
+  ['never starts', null, 100],
+])('a camera that %s fails all its queued taps together', async (_what, camera, waitMs) => {
   jest.useFakeTimers();
   const queue = createCaptureQueue();
-  queue.attach({ takePictureAsync: () => FOREVER });
-  const taps = Promise.allSettled([queue.take(), queue.take()]);
-  await jest.advanceTimersByTimeAsync(15_000);
-  expect((await taps).map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  const failed = jest.fn();
+  for (const tap of [queue.take(), queue.take()]) tap.catch(failed);
+  queue.attach(camera);
+  await jest.advanceTimersByTimeAsync(waitMs);
+  expect(failed).toHaveBeenCalledTimes(2);
 });
 
 test('a late fix does not undo a move made in the meantime', async () => {

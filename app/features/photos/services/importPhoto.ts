@@ -14,7 +14,7 @@ import { arrivingPhotoIds, markArrived } from './pendingPhotos';
 import { copyPath, THUMBNAIL } from './photoCopies';
 import { isTooLarge } from './pictureLimits';
 
-export interface PhotoImport extends Pick<
+interface PhotoImport extends Pick<
   Photo,
   'jobId' | 'takenAt' | 'timeSource' | 'lat' | 'lng' | 'sourceAssetId' | 'filedBy'
 > {
