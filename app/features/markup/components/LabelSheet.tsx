@@ -5,8 +5,8 @@ import * as z from 'zod/mini';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
+import { useGuardedClose } from '@/features/photos/useGuardedClose';
 import { useAction } from '@/hooks/useAction';
-import { confirmDiscard } from '@/store/dialogs';
 import { requiredLine } from '@/utils/inputs';
 
 const labelForm = z.object({ text: requiredLine() });
@@ -18,7 +18,7 @@ interface LabelSheetProps {
 
 export function LabelSheet({ onAdd, onClose }: LabelSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(labelForm),
     defaultValues: { text: '' },
   });
@@ -28,12 +28,9 @@ export function LabelSheet({ onAdd, onClose }: LabelSheetProps) {
       onAdd(text);
     }),
   );
-  const leave = useAction(async () => {
-    if (!getValues('text').trim() || (await confirmDiscard())) onClose();
-  });
 
   return (
-    <Sheet title={t('markup.label.title')} onClose={leave.run}>
+    <Sheet title={t('markup.label.title')} onClose={useGuardedClose(formState.isDirty, onClose)}>
       <FormField
         control={control}
         name="text"
