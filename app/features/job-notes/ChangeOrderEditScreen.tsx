@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { DateField } from '@/components/DateField';
 import { FormField } from '@/components/Field';
 import { findChangeOrder } from '@/database/jobNotes';
 import type { ChangeOrder } from '@/domain/records/jobNotes';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/types/routes';
 import { optionalCents, optionalNote, optionalNumber, requiredNote } from '@/utils/inputs';
+import { FormDateField } from './components/FormDateField';
 import { PhotosField } from './components/PhotosField';
 import { Existing, RecordEditor } from './components/RecordEditor';
 import { saveChangeOrder } from './services/saveJobNotes';
@@ -75,18 +75,7 @@ function OrderEditor({ jobId, order }: { jobId: string; order?: ChangeOrder }) {
           hint={t('jobNotes.change.figureHint')}
         />
       ))}
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => (
-          <DateField
-            label={t('jobNotes.date')}
-            latest={today}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={control} name="date" />
     </RecordEditor>
   );
 }

@@ -3,7 +3,6 @@ import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { ChoiceChips } from '@/components/Chip';
-import { DateField } from '@/components/DateField';
 import { FormField } from '@/components/Field';
 import { findNote } from '@/database/jobNotes';
 import type { Day } from '@/domain/calendar';
@@ -14,6 +13,7 @@ import { AreaField } from '@/features/photos/components/AreaField';
 import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/types/routes';
 import { optionalLine, requiredNote } from '@/utils/inputs';
+import { FormDateField } from './components/FormDateField';
 import { Existing, RecordEditor } from './components/RecordEditor';
 import { saveNotes } from './services/saveJobNotes';
 
@@ -74,18 +74,7 @@ function NoteEditor({ jobId, date, note }: { jobId: string; date?: Day; note?: D
         name="area"
         render={({ field }) => <AreaField jobId={jobId} value={field.value} onChange={field.onChange} />}
       />
-      <Controller
-        control={control}
-        name="date"
-        render={({ field }) => (
-          <DateField
-            label={t('jobNotes.date')}
-            latest={today}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={control} name="date" />
     </RecordEditor>
   );
 }

@@ -114,6 +114,23 @@ test('words typed in place go out with the report, and a photo with no file is n
   expect(text).not.toContain('Lost one');
 });
 
+test('an export cut short by a kill is mentioned, and one that hangs can be canceled and tried again', async () => {
+  let failPrint;
+  await files.write('reports/unfinished/killed', '.');
+  printToFileAsync.mockImplementationOnce(() => new Promise((_, reject) => (failPrint = reject)));
+  await openBuilder();
+  await screen.findByText(/The app closed during your last export/);
+  await exportAs(/^PDF/);
+  await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
+  await screen.findByRole('progressbar', { name: 'Putting the report together' });
+  await tap('Cancel');
+  failPrint(new Error('The web view was ended'));
+
+  await exportAs(/^CSV/);
+  expect((await shared(1)).mimeType).toBe('text/csv');
+  expect(await database().selectFrom('report').select('format').execute()).toEqual([{ format: 'csv' }]);
+});
+
 test('a note, a punch item and a change order are written from the builder and reach their reports', async () => {
   await openBuilder();
   await tap('Add a note');

@@ -3,7 +3,8 @@ import { createStore } from 'zustand';
 import type { ReportChoice } from '@/domain/records/report';
 import type { Result } from '@/domain/result';
 import { talkOver } from './refusals';
-import type { BuildRefusal, Progress, Watch } from './services/buildDocument';
+import type { BuildRefusal } from './services/buildDocument';
+import type { Progress, Watch } from './services/reportPictures';
 
 const NOT_STARTED: Progress = { done: 0, total: 0 };
 

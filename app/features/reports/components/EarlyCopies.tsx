@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { LIMITS } from '@/domain/limits';
-import { prepareCopies } from '../services/buildDocument';
+import { prepareCopies } from '../services/reportPictures';
 import type { OpenReport } from '../services/loadReport';
 import { useProgressStore } from '../useBuild';
 import { BuildProgress } from './BuildProgress';

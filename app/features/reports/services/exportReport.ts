@@ -6,8 +6,9 @@ import { printing } from '@/device/printing';
 import type { ReportChoice, ReportFormat } from '@/domain/records/report';
 import { fileNameOf } from '@/domain/reports/output/titles';
 import { accept, refuse, type Result } from '@/domain/result';
-import { buildDocument, type BuildRefusal, type Watch } from './buildDocument';
+import { buildDocument, type BuildRefusal } from './buildDocument';
 import { reportFolder, wholeOrNothing } from './reportFiles';
+import type { Watch } from './reportPictures';
 
 async function saveFile(
   content: string,
