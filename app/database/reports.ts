@@ -6,7 +6,7 @@ import type { Db } from './schema';
 export type ListedReport = Omit<Report, 'photoIds' | 'bodyText'> & { jobName: string };
 
 /** What one word of a search could mean. A report must match one meaning of every word. */
-export interface WordMeanings {
+interface WordMeanings {
   jobIds: string[];
   templates: ReportTemplate[];
   audiences: ReportAudience[];

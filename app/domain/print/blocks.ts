@@ -79,7 +79,7 @@ export function statBoxes(stats: readonly Stat[]): Block {
 export function signatureLine(signer: string, dateLabel: string, width = PAGE.width): Block {
   return {
     html: html`<div class="signature">
-      <p>${signer}</p>
+      <p>${withLineBreaks(signer)}</p>
       <p>${dateLabel}</p>
     </div>`,
     height: heightOf(signer, width * 0.75 - 24, FONTS.small) + 50,

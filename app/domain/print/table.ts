@@ -18,6 +18,7 @@ export interface Table {
 }
 
 const MOST_LINES_IN_A_ROW = 30;
+const TALLEST_KEPT_WHOLE = 280;
 
 /** A table that runs over as many pages as it needs, with its head on each. */
 export function table({ columns, rows, total }: Table): Block {
@@ -64,6 +65,7 @@ export function table({ columns, rows, total }: Table): Block {
     </table>`,
     height: heightWith(body),
     split(room) {
+      if (heightWith(body) <= TALLEST_KEPT_WHOLE) return null;
       const fitting = body.findIndex((_, index) => heightWith(body.slice(0, index + 1)) > room);
       // The total never starts a page alone.
       const count = Math.min(fitting, body.length - (total ? 2 : 1));

@@ -3,7 +3,7 @@ import { foldText } from '../../text';
 import { applyChanges, lineChanges, type LineChange } from './lineChanges';
 import { citesLostPhoto, renumberPhotos } from './renumber';
 
-export interface Body {
+interface Body {
   /** The user's edits on today's text. Where the two clash, it has the app's lines, so it is safe to show. */
   text: string;
   /** Edited lines whose records have changed since. The user is asked before they are replaced. */

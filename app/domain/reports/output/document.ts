@@ -113,8 +113,8 @@ function approval({ change, job, company }: Facts, { say }: Wording): Block[] {
     <span>${say('approval.accept')}</span> <span>${say('approval.decline')}</span>
   </p>`;
   const signatures = [
-    joined(': ', say('approval.client'), job.clientName),
-    joined(': ', say('approval.contractor'), company.name),
+    joined('\n', say('approval.client'), job.clientName),
+    joined('\n', say('approval.contractor'), company.name),
   ].map((signer) => signatureLine(signer, say('approval.date'), (PAGE.width - 36) / 2));
   return together([
     heading(say('approval.title')),

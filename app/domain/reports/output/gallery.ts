@@ -68,7 +68,7 @@ export function galleryOf(facts: Facts, wording: Wording, pictures: ReadonlyMap<
       group(area ? say('gallery.pairsOf', { area }) : say('gallery.pairs'), some.flat(), 'pairs'),
     ),
   ];
-  const isContactSheet = audience !== 'client' && unshown.size > 4;
+  const isContactSheet = audience !== 'client' && unshown.size > (leading.length > 0 ? 2 : 4);
   const title = leading.length > 0 ? 'others' : 'all';
   return audience === 'inspector'
     ? [...leading, ...group(say(`gallery.photographs.${title}`), photos, 'beside')]
