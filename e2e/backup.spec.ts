@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { everyRow } from '@test/everyRow';
 import { aPicture } from '@test/pictures';
 import { aJob, aPhoto, at, PRO } from '@test/records';
+import { demoBackup } from '../scripts/lib/demoBackup';
 import {
   answerFolderPicker,
   fillPickedFolder,
@@ -145,4 +146,15 @@ test('a database that will not open offers the restore list', async ({ page }) =
   await expect(shown(page, 'Kitchen')).toBeVisible();
   await page.reload();
   await expect(shown(page, 'Kitchen')).toBeVisible();
+});
+
+test("the demo's backup restores, with its reports in History", async ({ page }) => {
+  await page.goto('/');
+  await tapAndPick(page, 'I have a backup', (await demoBackup('2027-01-06')).folder);
+  await tap(page, /^Restore /);
+  await openTab(page, 'Reports');
+  await expect(shown(page, /^Exported /).first()).toBeVisible();
+  expect(
+    [...(await readFolder(page, 'files')).keys()].filter((path) => path.startsWith('reports/')),
+  ).toHaveLength(5);
 });
