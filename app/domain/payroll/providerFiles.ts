@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { inertText, writeCsv } from '../csv';
 import { HOUR_KINDS, type Figures, type Provider, type ProviderSetup } from '../records/pay';
-import { oneLine } from '../text';
+import { fileNamePart, oneLine } from '../text';
 import { fileStem, hoursCell } from './spreadsheets';
 import type { Timesheet } from './timesheet';
 
@@ -65,7 +65,10 @@ const adpWorkforceNow: Layout = ({ period, people }, { accountCodes, workers }) 
     hundredths.doubleTime > 0 ? (accountCodes.doubleTime ?? '') : '',
     hoursOrBlank(hundredths.doubleTime),
   ]);
-  return { name: `PR${companyCode.padEnd(3, '_')}EPI.csv`, text: writeCsv([headings.split(','), ...rows]) };
+  return {
+    name: `PR${fileNamePart(companyCode).padEnd(3, '_')}EPI.csv`,
+    text: writeCsv([headings.split(','), ...rows]),
+  };
 };
 
 const paychexFlex: Layout = ({ period, people }, { accountCodes, workers }) => {

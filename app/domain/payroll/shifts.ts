@@ -48,6 +48,7 @@ export function isLongShift({ clockIn, clockOut }: Shift): boolean {
 
 export type ShiftFault =
   | { kind: 'outBeforeIn' | 'inFuture' | 'tooLong' | 'breakBackwards' | 'breakOutside' | 'breaksOverlap' }
+  | { kind: 'gone' | 'openOnArchivedJob' }
   | { kind: 'overlap'; other: PayEntry };
 
 /** Punches have seconds and picked times have none, so a picked 12:00 waits for a punch at 12:00:40. */

@@ -99,7 +99,8 @@ export function TimeClockScreen() {
         ticked={roster.filter(({ id }) => tickedIds.has(id))}
         jobId={job?.id}
         isInside={Boolean(job && fix && isInside(job, fix))}
-        onPunch={(kind) => punch(kind, [...tickedIds])}
+        busy={punch.busy}
+        onPunch={(kind) => punch.run(kind, [...tickedIds])}
       />
     </>
   );

@@ -42,5 +42,5 @@ export function usePunching(jobId: string | undefined, onPunched: () => void) {
     else await tell({ tone: 'wait', title: t('clock.tooLate.title'), message: t('clock.tooLate.message') });
   });
 
-  return { latest, punch: useAction(punchCrew).run, undo: undo.run };
+  return { latest, punch: useAction(punchCrew), undo: undo.run };
 }

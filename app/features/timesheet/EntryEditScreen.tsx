@@ -51,8 +51,7 @@ function EntryForm({ entry, corrections, history }: NonNullable<Awaited<ReturnTy
 
   function finish(result: Awaited<ReturnType<typeof correctEntry>>, done: string) {
     if (!result.ok) {
-      const { refusal } = result;
-      const message = refusal.kind === 'gone' ? t('timesheet.fault.gone') : words.fault(refusal);
+      const message = words.fault(result.refusal);
       return void tell({ tone: 'wait', title: t('timesheet.fault.title'), message });
     }
     showToast(done);

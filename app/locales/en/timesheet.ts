@@ -94,6 +94,8 @@ export const timesheet = {
     breaksOverlap: 'Two breaks would overlap.',
     overlap: 'It would overlap another entry: {{shift}}',
     noEntry: 'Not on the clock at that time.',
+    openOnArchivedJob:
+      'Nobody can be on the clock at an archived job. Set a clock-out, or pick an active job.',
     gone: 'This entry has changed. Go back and open it again.',
   },
   fix: {

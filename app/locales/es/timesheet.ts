@@ -95,6 +95,8 @@ export const timesheet: typeof english = {
     breaksOverlap: 'Dos descansos se cruzarían.',
     overlap: 'Se cruzaría con otro registro: {{shift}}',
     noEntry: 'No estaba en turno a esa hora.',
+    openOnArchivedJob:
+      'Nadie puede estar en turno en una obra archivada. Pon la salida o elige una obra activa.',
     gone: 'Este registro cambió. Regresa y ábrelo de nuevo.',
   },
   fix: {

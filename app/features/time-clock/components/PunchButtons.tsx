@@ -20,11 +20,12 @@ interface PunchButtonsProps {
   ticked: RosterPerson[];
   jobId: string | undefined;
   isInside: boolean;
+  busy: boolean;
   onPunch(kind: PunchKind): void;
 }
 
 /** The one big button, with whatever else the ticked people can do on either side. */
-export function PunchButtons({ ticked, jobId, isInside, onPunch }: PunchButtonsProps) {
+export function PunchButtons({ ticked, jobId, isInside, busy, onPunch }: PunchButtonsProps) {
   const { t } = useTranslation();
   const offers = (kind: PunchKind) => ticked.some(({ open }) => concerns(kind, open, jobId));
   const allOnTheClock = ticked.length > 0 && ticked.every(({ open }) => open);
@@ -61,11 +62,12 @@ export function PunchButtons({ ticked, jobId, isInside, onPunch }: PunchButtonsP
       <Tappable
         label={t(`clock.action.${main}`)}
         disabled={ticked.length === 0}
+        aria-busy={busy}
         onPress={() => onPunch(main)}
         className={`h-28 w-28 items-center justify-center rounded-full px-2 ${main === 'clockIn' ? 'bg-go-fill' : 'bg-stop-fill'}`}
         style={SHADOW}
       >
-        <Icon name="power" size={36} color="white" />
+        <Icon name={busy ? 'hourglass-outline' : 'power'} size={36} color="white" />
         <Text variant="strong" color="white" maxFontSizeMultiplier={1.2} className="text-center">
           {t(`clock.action.${main}`)}
         </Text>

@@ -1,5 +1,6 @@
 import { inTransaction } from '@/database/connection';
 import { addCorrection, putEntry } from '@/database/corrections';
+import { findJob } from '@/database/jobs';
 import type { Db } from '@/database/schema';
 import { listClosedEntries, listOpenEntries, selectEntries, type NamedEntry } from '@/database/timeEntries';
 import { newId } from '@/device/ids';
@@ -62,17 +63,18 @@ export async function recordCorrection(
   await addCorrection(db, { entryId: id, madeAt, kind, reason, shiftBefore, shiftAfter });
 }
 
-type EntryRefusal = { kind: 'gone' };
-
 /** Edits an entry, closes an open one or brings back a voided one. Only a punch can open an entry. */
 export function correctEntry(
   entryId: string,
   shift: Shift,
   reason: string,
-): Promise<Result<null, ShiftFault | EntryRefusal>> {
+): Promise<Result<null, ShiftFault>> {
   return inTransaction(async (db) => {
     const entry = await findEntry(db, entryId);
-    if (!entry || (entry.clockOut !== null && shift.clockOut === null)) return refuse({ kind: 'gone' });
+    const job = await findJob(db, shift.jobId);
+    if (!entry || !job || (entry.clockOut !== null && shift.clockOut === null))
+      return refuse({ kind: 'gone' });
+    if (shift.clockOut === null && job.status === 'archived') return refuse({ kind: 'openOnArchivedJob' });
     const checked = await checkShift(db, entry, shift);
     if (!checked.ok) return checked;
     if (entry.voidedAt !== null || !isSameShift(entry, checked.value))
@@ -81,7 +83,7 @@ export function correctEntry(
   });
 }
 
-export function voidEntry(entryId: string, reason: string): Promise<Result<null, EntryRefusal>> {
+export function voidEntry(entryId: string, reason: string): Promise<Result<null, ShiftFault>> {
   return inTransaction(async (db) => {
     const entry = await findEntry(db, entryId);
     if (!entry || entry.voidedAt !== null) return refuse({ kind: 'gone' });
