@@ -16,29 +16,41 @@ export async function buildDatabase(records: Records): Promise<Uint8Array> {
 /** Leaves the app for a page of the same origin, which lets go of the database. */
 export const closeApp = (page: Page) => page.goto('/metadata.json');
 
+const CHUNK_BYTES = 8_000_000;
+
+/** In parts, since one large message closes the connection to the browser. */
+async function sendToPage(page: Page, bytes: Uint8Array) {
+  const parts = [];
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    const base64 = Buffer.from(bytes.subarray(start, start + CHUNK_BYTES)).toString('base64');
+    parts.push(await page.evaluateHandle((text) => Uint8Array.fromBase64(text), base64));
+  }
+  return parts;
+}
+
 /** Reads the database, after replacing it if bytes are given. expo-sqlite keeps it behind a 4 KB header. */
 async function swapDatabase(page: Page, replacement?: Uint8Array) {
   await closeApp(page);
   return page.evaluate(
-    async (base64) => {
+    async (parts) => {
       const HEADER = 4096;
       const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
       for await (const handle of pool.values()) {
         const file = await handle.getFile();
         if (!(await file.slice(0, 512).text()).includes('/records.db\0')) continue;
-        if (!base64) return new Uint8Array(await file.slice(HEADER).arrayBuffer()).toBase64();
+        if (!parts) return new Uint8Array(await file.slice(HEADER).arrayBuffer()).toBase64();
         // The app's worker holds the file for a moment after its page has gone.
         let stream;
         while (!(stream = await handle.createWritable({ keepExistingData: true }).catch(() => null))) {
           await new Promise((resolve) => setTimeout(resolve, 20));
         }
         await stream.truncate(HEADER);
-        await stream.write({ type: 'write', position: HEADER, data: Uint8Array.fromBase64(base64) });
+        await stream.write({ type: 'write', position: HEADER, data: new Blob(parts) });
         return stream.close();
       }
       throw new Error('The app has not made its database yet');
     },
-    replacement && Buffer.from(replacement).toString('base64'),
+    replacement && (await sendToPage(page, replacement)),
   );
 }
 
