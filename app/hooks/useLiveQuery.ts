@@ -1,4 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal/es6';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { watchTables } from '@/database/changes';
 import { database } from '@/database/connection';
@@ -18,25 +19,26 @@ export function useLiveQuery<Args extends unknown[], Value>(
   const navigation = use(NavigationContext);
   const key = JSON.stringify([tables, args]);
   const [answer, setAnswer] = useState<Answer<Value>>();
-  const load = useEffectEvent(() => query(database(), ...args));
+  const load = useEffectEvent(async () => query(database(), ...args));
   const watch = useEffectEvent((onChange: () => void) => watchTables(tables, onChange));
 
   useEffect(() => {
     let wanted = true;
     let stale = true;
     let loading = false;
+    let shown: Answer<Value> | undefined;
 
     async function catchUp() {
       if (loading) return;
       loading = true;
       while (wanted && stale) {
         stale = false;
-        try {
-          const value = await load();
-          if (wanted) setAnswer({ key, value });
-        } catch (error) {
-          if (wanted) setAnswer({ key, error });
-        }
+        const latest = await load().then(
+          (value) => ({ key, value }),
+          (error: unknown) => ({ key, error }),
+        );
+        // Most changes to a table leave most answers as they were, and drawing costs more than asking.
+        if (wanted && !isEqual(latest, shown)) setAnswer((shown = latest));
       }
       loading = false;
     }

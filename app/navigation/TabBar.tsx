@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -57,10 +57,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-// A browser stacks the other tabs underneath, where the keyboard could still reach them.
 function TabScreen({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+  // A list that starts under another screen measures its rows as empty, and mounts them all.
+  if (!wasShown) return null;
+  // A browser stacks the other tabs underneath, where the keyboard could still reach them.
   return (
-    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+    <View className={`flex-1 ${isFocused ? '' : 'web:invisible'}`}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </View>
   );

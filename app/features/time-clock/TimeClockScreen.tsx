@@ -21,12 +21,10 @@ import { useNow } from '@/hooks/useNow';
 import { useCrewMode } from '@/store/crewMode';
 import { CrewShortcuts } from './components/CrewShortcuts';
 import { PersonCard } from './components/PersonCard';
-import { PunchButtons } from './components/PunchButtons';
+import { PunchPanel } from './components/PunchPanel';
 import { SiteCard } from './components/SiteCard';
-import { UndoBar } from './components/UndoBar';
 import type { RosterPerson } from './types';
 import { useCrewModeSwitch } from './useCrewModeSwitch';
-import { usePunching } from './usePunching';
 
 const NOBODY: ReadonlySet<string> = new Set();
 
@@ -49,14 +47,19 @@ export function TimeClockScreen() {
   const [pickingJob, setPickingJob] = useState(false);
   const [job, fix] = [active?.job, live.usableFix];
 
-  // Unticking after each punch is also what keeps a double tap from clocking in and then out.
-  const { latest, punch, undo } = usePunching(job?.id, () => setTickedIds(NOBODY));
   useFocusEffect(useCallback(() => () => setTickedIds(NOBODY), []));
 
   const ownerAction = (label: string, screen: 'JobEdit' | 'CrewEdit') =>
     isOwner ? { label, onPress: () => navigation.navigate(screen) } : undefined;
   const addCrew = ownerAction(t('crew.add'), 'CrewEdit');
-  const toggle = (id: string) => setTickedIds((ids) => toggled(isOwner || ids.has(id) ? ids : NOBODY, id));
+  const toggle = useCallback(
+    (id: string) => setTickedIds((ids) => toggled(isOwner || ids.has(id) ? ids : NOBODY, id)),
+    [isOwner],
+  );
+  const correct = useCallback(
+    (entryId: string) => navigation.navigate('EntryEdit', { entryId }),
+    [navigation],
+  );
 
   const top = (
     <View className="mb-3 gap-3">
@@ -92,17 +95,14 @@ export function TimeClockScreen() {
     </View>
   );
 
+  // Unticking after each punch is also what keeps a double tap from clocking in and then out.
   const buttons = roster && roster.length > 0 && (
-    <>
-      {latest && <UndoBar punched={latest} onUndo={() => undo(latest)} />}
-      <PunchButtons
-        ticked={roster.filter(({ id }) => tickedIds.has(id))}
-        jobId={job?.id}
-        isInside={Boolean(job && fix && isInside(job, fix))}
-        busy={punch.busy}
-        onPunch={(kind) => punch.run(kind, [...tickedIds])}
-      />
-    </>
+    <PunchPanel
+      ticked={roster.filter(({ id }) => tickedIds.has(id))}
+      jobId={job?.id}
+      isInside={Boolean(job && fix && isInside(job, fix))}
+      onPunched={() => setTickedIds(NOBODY)}
+    />
   );
 
   return (
@@ -141,8 +141,8 @@ export function TimeClockScreen() {
               person={person}
               now={now}
               ticked={tickedIds.has(person.id)}
-              onToggle={() => toggle(person.id)}
-              onCorrect={isOwner ? (entryId) => navigation.navigate('EntryEdit', { entryId }) : undefined}
+              onToggle={toggle}
+              onCorrect={isOwner ? correct : undefined}
             />
           )}
         />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CARD_SHADOW, CARD_SURFACE } from '@/components/Card';
@@ -15,12 +16,18 @@ interface PersonCardProps {
   person: RosterPerson;
   now: number;
   ticked: boolean;
-  onToggle(): void;
+  onToggle(crewId: string): void;
   /** Left out in Crew mode. */
   onCorrect?(entryId: string): void;
 }
 
-export function PersonCard({ person: { name, open }, now, ticked, onToggle, onCorrect }: PersonCardProps) {
+export const PersonCard = memo(function PersonCard({
+  person: { id, name, open },
+  now,
+  ticked,
+  onToggle,
+  onCorrect,
+}: PersonCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const onBreak = open?.status === 'onBreak';
@@ -41,7 +48,7 @@ export function PersonCard({ person: { name, open }, now, ticked, onToggle, onCo
         label={name}
         detail={open ? statusOf(open) : t('clock.off')}
         value={ticked}
-        onChange={onToggle}
+        onChange={() => onToggle(id)}
       >
         {open && (
           <Pill tone={onBreak ? 'wait' : 'go'} label={t(onBreak ? 'clock.onBreak' : 'clock.working')} />
@@ -57,4 +64,4 @@ export function PersonCard({ person: { name, open }, now, ticked, onToggle, onCo
       )}
     </View>
   );
-}
+});
