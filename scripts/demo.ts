@@ -5,24 +5,12 @@ import { ZONE } from '@test/records';
 import { dayOf } from '@/domain/timeZone';
 import { PHONE } from '../e2e/support/phone';
 import { chromiumOptions } from './lib/chromium';
-import { demoBackup } from './lib/demoBackup';
-import { answerFolderPicker, fillPickedFolder } from './lib/pickedFolder';
+import { restoreSampleCompany } from './lib/restoreSampleCompany';
 import { serveBuild } from './lib/serve';
 
 const OUTPUT = 'dist/demo';
 const hasDisplay =
   process.platform !== 'linux' || Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
-
-/** What a user does on a new phone. */
-async function restoreSampleCompany(page: Page): Promise<string> {
-  const { company, folder } = await demoBackup(dayOf(Date.now(), ZONE));
-  await fillPickedFolder(page, folder);
-  await answerFolderPicker(page);
-  await page.getByRole('button', { name: 'I have a backup' }).click();
-  await page.getByRole('button', { name: /^Restore / }).click();
-  await page.getByRole('tab', { name: 'Jobs' }).waitFor();
-  return company;
-}
 
 async function takeScreenshots(page: Page): Promise<void> {
   for (const name of ['Jobs', 'Time Clock', 'Reports']) {
@@ -47,7 +35,8 @@ async function main() {
   try {
     const page = profile.pages()[0] ?? (await profile.newPage());
     await page.goto(server.url);
-    console.log(`Restored ${await restoreSampleCompany(page)}. You are standing on its kitchen job.`);
+    const company = await restoreSampleCompany(page, dayOf(Date.now(), ZONE));
+    console.log(`Restored ${company}. You are standing on its kitchen job.`);
     if (headless) {
       await takeScreenshots(page);
       console.log(`There is no window to show, so screenshots are in ${OUTPUT}/.`);
