@@ -16,6 +16,8 @@ module.exports = {
     },
     extend: {
       colors: Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
+      // On phones NativeWind has a width of this name, with which `border-hairline` would draw all four sides.
+      borderWidth: { hairline: undefined },
     },
   },
 };

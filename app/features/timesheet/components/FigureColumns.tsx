@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text, type TextColor } from '@/components/Text';
+import { EVEN_DIGITS, Text, type TextColor } from '@/components/Text';
 import type { Figures, HourKind } from '@/domain/records/pay';
 import { usePayWording } from '../usePayWording';
 
@@ -19,7 +19,7 @@ export function FigureColumns({ figures, kinds }: { figures: Figures; kinds: Hou
             <Text variant="caption" color="muted">
               {figure.label}
             </Text>
-            <Text variant="strong" color={colorOfColumn(figure)} className="tabular-nums">
+            <Text variant="strong" color={colorOfColumn(figure)} style={EVEN_DIGITS}>
               {figure.value}
             </Text>
           </View>
