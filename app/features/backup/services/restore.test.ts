@@ -19,6 +19,11 @@ import { FILE_COLUMNS } from '@/database/snapshot';
 import { files } from '@/device/files';
 import { FolderError } from '@/domain/backup/folder';
 import { parseFileList } from '@/domain/backup/manifest';
+import { deleteJob } from '@/features/jobs/services/deleteJob';
+import { clearDeletedPhotos } from '@/features/photos/services/deletePhotos';
+import { completeChoice } from '@/features/reports/services/completeChoice';
+import { exportReport } from '@/features/reports/services/exportReport';
+import { saveCompany } from '@/features/settings/services/saveCompany';
 import { useCrewMode } from '@/store/crewMode';
 import { usePreferences } from '@/store/preferences';
 import { restorePoint, undoRestore } from './restore';
@@ -106,6 +111,37 @@ test('it says what would be lost, and a no changes nothing', async () => {
     ],
   });
   expect(await phoneContents()).toEqual(live);
+});
+
+test('an undo brings back the files of records deleted since the restore', async () => {
+  const letterhead = { name: 'Acme', logoPath: 'logos/acme.png', contactLine: null, licenseLine: null };
+  await files.write(letterhead.logoPath, 'logo');
+  await saveCompany(letterhead);
+  const { choice } = await completeChoice(
+    database(),
+    { jobId: kitchen.id, template: 'photoLog' },
+    '2027-01-05',
+    'en',
+  );
+  await exportReport(choice, 'csv', { signal: new AbortController().signal, onProgress() {} });
+  const point = await aPoint();
+  const beforeRestore = await phoneContents();
+  expect(Object.keys(beforeRestore.hashes)).toHaveLength(5);
+  await restore(point);
+  await deleteJob(kitchen.id);
+  await clearDeletedPhotos();
+  await saveCompany({ ...letterhead, logoPath: null });
+
+  await undoRestore((await listSetAside())[0], YES, noStep);
+  expect(await phoneContents()).toEqual(beforeRestore);
+});
+
+test('the files of a job deleted after a restore go once it can no longer be undone', async () => {
+  await restore(await aPoint());
+  await deleteJob(kitchen.id);
+  await clearDeletedPhotos();
+  await backUpOn('2027-01-13');
+  expect(await files.list('photos')).toEqual([]);
 });
 
 test('an undo can be undone, and after a week the files that nothing names are cleared', async () => {

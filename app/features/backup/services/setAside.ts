@@ -44,6 +44,15 @@ export async function listSetAside(): Promise<SetAside[]> {
   return entries.filter((entry) => entry !== null).sort((a, b) => b.at - a.at);
 }
 
+/** Of deleted records, those whose files can go now. The ones that Undo needs go when it lapses. */
+export async function notNeededForUndo<Row extends { filePath: string }>(
+  deleted: readonly Row[],
+): Promise<Row[]> {
+  const lists = await Promise.all((await listSetAside()).map(({ id }) => readFileList(id)));
+  const needed = new Set(lists.flat().map(({ path }) => path));
+  return deleted.filter(({ filePath }) => !needed.has(filePath));
+}
+
 export async function openSetAside({ id, settings }: SetAside): Promise<Download> {
   const database = await files.readBytes(pathOf(id, 'records.db'));
   return { database, settings, hashOf: () => undefined, read: async () => null };

@@ -2,6 +2,7 @@ import { database } from '@/database/connection';
 import { deletePhotoRows } from '@/database/photos';
 import { forgetDeletedPhotos, listDeletedPhotos } from '@/database/photoUpkeep';
 import { createLock } from '@/domain/lock';
+import { notNeededForUndo } from '@/features/backup/services/setAside';
 import { removePhotoFiles } from './photoCopies';
 
 const clearing = createLock();
@@ -12,7 +13,7 @@ export function clearDeletedPhotos(): Promise<void> {
     const db = database();
     const deleted = await listDeletedPhotos(db);
     if (deleted.length === 0) return;
-    await removePhotoFiles(deleted);
+    await removePhotoFiles(await notNeededForUndo(deleted));
     await forgetDeletedPhotos(
       db,
       deleted.map(({ id }) => id),

@@ -3,6 +3,7 @@ import { deleteReportRow, hasReport } from '@/database/reports';
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
 import type { Report } from '@/domain/records/report';
+import { notNeededForUndo } from '@/features/backup/services/setAside';
 
 // An export leaves its id here while it runs, so that what a kill strands can be found.
 const UNFINISHED = 'reports/unfinished';
@@ -14,7 +15,7 @@ export const reportFolder = (id: string) => `reports/${id}`;
 
 /** For reports whose rows are already deleted. */
 export async function removeReportFiles(reports: readonly Pick<Report, 'id' | 'filePath'>[]): Promise<void> {
-  for (const { id, filePath } of reports) {
+  for (const { id, filePath } of await notNeededForUndo(reports)) {
     await files.remove(filePath);
     await files.remove(reportFolder(id));
   }

@@ -6,6 +6,7 @@ import { pictures } from '@/device/pictures';
 import { isStorageFull } from '@/device/storageFull';
 import type { Company } from '@/domain/records/company';
 import { accept, refuse, type Result } from '@/domain/result';
+import { notNeededForUndo } from '@/features/backup/services/setAside';
 import { isTooLarge } from '@/features/photos/services/pictureLimits';
 
 // PNG keeps a see-through background, and this size is sharp in a report's header.
@@ -34,5 +35,7 @@ export async function saveCompany(
     await updateCompany(db, details);
     return company;
   });
-  if (earlier.logoPath && earlier.logoPath !== details.logoPath) await files.remove(earlier.logoPath);
+  if (!earlier.logoPath || earlier.logoPath === details.logoPath) return;
+  for (const { filePath } of await notNeededForUndo([{ filePath: earlier.logoPath }]))
+    await files.remove(filePath);
 }
