@@ -8,6 +8,8 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 /** Each file decoded whole, and the most pictures that were in memory at once. */
 export const decoder = { decoded: [] as string[], held: 0, mostHeld: 0 };
 
+export const encoder = { diskIsFull: false };
+
 const open = async (uri: string) =>
   sharp(Buffer.from(await new File(uri).bytes()), { limitInputPixels: false });
 
@@ -32,7 +34,8 @@ function imageRef({ data, info: { width, height, channels } }) {
         .toFormat(format, format === SaveFormat.JPEG ? { quality: Math.round(compress * 100) } : {})
         .toBuffer();
       const file = new File(Paths.cache, `${randomUUID()}.${format}`);
-      file.write(new Uint8Array(bytes));
+      if (encoder.diskIsFull && Platform.OS === 'ios') throw new Error('The volume is out of space.');
+      file.write(new Uint8Array(encoder.diskIsFull ? bytes.subarray(0, bytes.length / 2) : bytes));
       return { uri: file.uri, width, height };
     },
   };
@@ -62,5 +65,6 @@ export const ImageManipulator = {
 };
 
 export function resetStandIn() {
+  encoder.diskIsFull = false;
   Object.assign(decoder, { decoded: [], mostHeld: 0 });
 }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
-import { decoder } from 'expo-image-manipulator';
+import { decoder, encoder } from 'expo-image-manipulator';
 import sharp from 'sharp';
 import { aPicture } from '@test/pictures';
 import { aJob, at, SITE } from '@test/records';
@@ -8,6 +8,7 @@ import { seed } from '@test/seed';
 import { database } from '@/database/connection';
 import { findPhoto } from '@/database/photos';
 import { files } from '@/device/files';
+import { isStorageFull } from '@/device/storageFull';
 import { importPhoto } from './importPhoto';
 import { measurePhoto, photoCopy, THUMBNAIL } from './photoCopies';
 
@@ -88,6 +89,18 @@ test('copies are upright, hold no EXIF, are never enlarged, and are each made on
   ]);
   expect(decoder.decoded).toHaveLength(2);
   expect(decoder).toMatchObject({ mostHeld: 1, held: 0 });
+});
+
+test('a copy that a full disk cut short is not kept for later reports', async () => {
+  const { value: photo } = await importBytes(await sideways());
+  const size = { longSide: 800, quality: 0.6 };
+  encoder.diskIsFull = true;
+  expect(await photoCopy(photo, size).catch(isStorageFull)).toBe(true);
+  encoder.diskIsFull = false;
+  const pixels = await sharp(await stored(await photoCopy(photo, size)))
+    .raw()
+    .toBuffer();
+  expect(pixels).toHaveLength(600 * 800 * 3);
 });
 
 test('a very large picture is never decoded whole', async () => {
