@@ -2,6 +2,7 @@ import { use, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/theme/useTheme';
 import type { IconName } from '@/types/controls';
 import { IconButton } from './Button';
@@ -32,6 +33,7 @@ interface LabeledProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Labeled({ label, hint, error, children }: LabeledProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>
@@ -63,6 +65,8 @@ function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: 
       {before}
       <Input
         placeholderTextColor={colors.muted}
+        // iOS leaves a field that can scroll by itself under the keyboard. Ours grow instead.
+        scrollEnabled={props.multiline ? false : undefined}
         style={[INPUT, { color: colors.ink }, props.multiline && SEVERAL_LINES, style]}
         onFocus={(event) => {
           setFocused(true);

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
@@ -19,7 +20,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { create, createStore, useStore, type StoreApi } from 'zustand';
 import { system } from '@/device/system';
 import { useColors } from '@/theme/useTheme';
 import { IconButton } from './Button';
@@ -28,6 +29,25 @@ import { Text } from './Text';
 export const InSheetContext = createContext(false);
 
 const SLIDE = { duration: 180 };
+
+const useOpenSheetCount = create(() => 0);
+
+/** Draws sheets over the screens. Phones ignore `aria-modal`, so it also hides what they cover from screen readers. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const isCovered = useOpenSheetCount() > 0;
+  return (
+    <BottomSheetModalProvider>
+      <View
+        className="flex-1"
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      >
+        {children}
+      </View>
+    </BottomSheetModalProvider>
+  );
+}
 
 function Background({ style }: BottomSheetBackgroundProps) {
   return (
@@ -67,6 +87,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     const sheet = modal.current;
     Keyboard.dismiss();
     sheet?.present();
+    useOpenSheetCount.setState((count) => count + 1);
     const releaseBack = system.interceptBack(() => close());
     // A sheet is drawn above every screen, so it must go when its own does.
     const stopWatchingBlur = navigation?.addListener('blur', () => close());
@@ -74,6 +95,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       releaseBack();
       stopWatchingBlur?.();
       sheet?.dismiss();
+      useOpenSheetCount.setState((count) => count - 1);
     };
   }, [navigation]);
 

@@ -1,4 +1,4 @@
-import { launchApp, tap } from '@test/app';
+import { launchApp, openTab, tap } from '@test/app';
 import { aJob } from '@test/records';
 import { seed } from '@test/seed';
 import { screen } from '@testing-library/react-native';
@@ -19,4 +19,14 @@ test('a screen that throws says so, and offers another try and a way back', asyn
   await renameTable('unreadable', 'dailyNote');
   await tap('Try again');
   expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+});
+
+test('a screen reader cannot reach the screen behind a sheet', async () => {
+  await seed();
+  await launchApp();
+  await openTab('Settings');
+  await tap(/^Language/);
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+  await tap('Close');
+  expect(screen.getAllByRole('tab')).toHaveLength(5);
 });

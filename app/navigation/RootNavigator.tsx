@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
 import { withScreenBoundary } from '@/components/ScreenBoundary';
+import { SheetHost } from '@/components/Sheet';
 import { CompanyContext } from '@/context/CompanyContext';
 import { findCompany } from '@/database/company';
 import { FirstRunScreen } from '@/features/first-run/FirstRunScreen';
@@ -33,7 +33,7 @@ export function RootNavigator() {
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
-        <BottomSheetModalProvider>
+        <SheetHost>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withScreenBoundary}>
             {company ? (
               <Stack.Screen name="Main" component={MainTabs} />
@@ -47,7 +47,7 @@ export function RootNavigator() {
                 <Stack.Screen key={name} name={name} component={screen} />
               ))}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </NavigationContainer>
     </CompanyContext>
   );

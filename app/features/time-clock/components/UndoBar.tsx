@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { namesText } from '../punchWords';
 import type { Punched } from '../services/punch';
 
@@ -12,10 +13,12 @@ interface UndoBarProps {
 
 export function UndoBar({ punched: { kind, names }, onUndo }: UndoBarProps) {
   const { t } = useTranslation();
+  const done = t(`clock.did.${kind}`, { names: namesText(names), count: names.length });
+  useAnnouncement(done);
   return (
-    <View role="status" aria-live="polite" className="flex-row items-center rounded-xl bg-accent-soft pl-3">
+    <View role="status" className="flex-row items-center rounded-xl bg-accent-soft pl-3">
       <Text variant="label" className="flex-1 py-2">
-        {t(`clock.did.${kind}`, { names: namesText(names), count: names.length })}
+        {done}
       </Text>
       <Button variant="plain" icon="arrow-undo-outline" label={t('common.undo')} onPress={onUndo} />
     </View>
