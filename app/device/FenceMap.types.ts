@@ -1,7 +1,8 @@
 import type { Fence, Point } from '@/domain/fences';
 
 export interface FenceMapProps {
-  fence: Fence;
+  /** Null until there is a pin. */
+  fence: Fence | null;
   label: string;
   color: string;
   showsYou: boolean;

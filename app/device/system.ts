@@ -1,4 +1,4 @@
-import { Appearance, BackHandler, Linking } from 'react-native';
+import { Appearance, BackHandler, Linking, Platform } from 'react-native';
 import type { System } from './system.types';
 
 export const system: System = {
@@ -10,5 +10,8 @@ export const system: System = {
     return () => subscription.remove();
   },
   applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
-  openSettings: () => Linking.openSettings(),
+  openSettings: (page) =>
+    page === 'location' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };

@@ -3,6 +3,6 @@ export interface System {
   interceptBack(onBack: () => void): () => void;
   /** Makes the keyboard, pickers and share sheet match the app's theme. */
   applyTheme(theme: 'system' | 'light' | 'dark'): void;
-  /** Opens this app's page in the phone's settings. Null where no app may, as in a browser. */
-  openSettings: (() => Promise<void>) | null;
+  /** Opens this app's page in the phone's settings, or on Android the location switch. Null in a browser. */
+  openSettings: ((page?: 'location') => Promise<void>) | null;
 }

@@ -27,11 +27,15 @@ export function describeNoFix({ access, fix, isSlow }: LiveLocation): {
   }
   if (access && access !== 'granted') {
     const title = t(`location.${access}.title`);
-    if (!system.openSettings) return { title, message: t('location.inBrowser') };
+    const { openSettings } = system;
+    if (!openSettings) return { title, message: t('location.inBrowser') };
     return {
       title,
       message: t(`location.${access}.message`),
-      action: { label: t('common.openSettings'), onPress: system.openSettings },
+      action: {
+        label: t('common.openSettings'),
+        onPress: () => openSettings(access === 'off' ? 'location' : undefined),
+      },
     };
   }
   const accuracy = Math.ceil(fix?.accuracyM ?? 0);

@@ -26,6 +26,11 @@ async function startNewJob() {
   await tap('Add job');
 }
 
+const pressAndHold = (map) =>
+  act(async () =>
+    fireEvent(map, 'longPress', { nativeEvent: { coordinate: { latitude: 36, longitude: -98 } } }),
+  );
+
 async function editKitchen(records) {
   await seed({ job: [kitchen, roof], crewMember: [dana], ...records });
   await launchApp();
@@ -47,13 +52,19 @@ test('the map shows only where it can, and the plan takes over offline', async (
   const maps = screen.UNSAFE_queryAllByType(MapView);
   expect(maps).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   for (const map of maps) {
-    await act(async () =>
-      fireEvent(map, 'longPress', { nativeEvent: { coordinate: { latitude: 36, longitude: -98 } } }),
-    );
+    await pressAndHold(map);
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('36.00000, -98.00000');
   }
   act(() => setOnline(false));
   expect(screen.getByRole('img', { name: 'The pin and its 150 m fence' })).toBeOnTheScreen();
+});
+
+test('with location denied, a long press on the map sets the first pin', async () => {
+  gps.permission = 'denied';
+  await startNewJob();
+  if (Platform.OS === 'android') return expect(screen.getByText('No pin yet')).toBeOnTheScreen();
+  await pressAndHold(await screen.findByLabelText('No pin yet'));
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('36.00000, -98.00000');
 });
 
 test('from the office: bad input is named and kept, and pasted coordinates work', async () => {

@@ -6,7 +6,7 @@ import { notificationAsync } from 'expo-haptics';
 import { phoneLock } from '@test/stand-ins/expo-local-authentication';
 import { gps, isWatching, standAt } from '@test/stand-ins/expo-location';
 import { setOnline } from '@test/stand-ins/expo-network';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { database } from '@/database/connection';
 import { listOpenEntries } from '@/database/timeEntries';
 
@@ -85,7 +85,9 @@ test.each([
   await clockDanaIn();
   await screen.findByRole('heading', { name: words });
   await tap('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  // Android's page for an app has no switch for the phone's location.
+  const opens = state.servicesOn === false && Platform.OS === 'android' ? 'sendIntent' : 'openSettings';
+  expect(Linking[opens]).toHaveBeenCalledTimes(1);
   expect(await onTheClock()).toEqual([]);
 });
 

@@ -35,7 +35,7 @@ export const jobs = {
   map: {
     label: 'The pin and its {{radius}} m fence',
     empty: 'No pin yet',
-    you: 'You',
+    emptyHint: 'Zoom in on the job, then press and hold to set the pin.',
     youAway: 'You: {{distance}} from the pin',
     north: 'N',
     hint: 'Press and hold to move the pin.',

@@ -39,7 +39,7 @@ export const jobs: typeof english = {
   map: {
     label: 'El marcador y su perímetro de {{radius}} m',
     empty: 'Aún sin marcador',
-    you: 'Tú',
+    emptyHint: 'Acerca el mapa a la obra y mantén presionado para poner el marcador.',
     youAway: 'Tú: a {{distance}} del marcador',
     north: 'N',
     hint: 'Mantén presionado para mover el marcador.',

@@ -25,14 +25,18 @@ export function FenceEditor({ fence, you, onMovePin, onUseLocation }: FenceEdito
   // A weak signal counts as online but loads no tiles, so the plan stays one tap away.
   const [prefersPlan, setPrefersPlan] = useState(false);
   const hasMap = useOnline() && FenceMap !== null;
+  const showsMap = hasMap && !prefersPlan;
 
   function draw() {
-    if (!fence) return <EmptyState icon="location-outline" title={t('jobs.map.empty')} />;
-    const label = t('jobs.map.label', { radius: fence.radiusM });
-    return FenceMap && hasMap && !prefersPlan ? (
-      <FenceMap fence={fence} label={label} color={accent} showsYou={you !== null} onMovePin={onMovePin} />
-    ) : (
+    const label = fence ? t('jobs.map.label', { radius: fence.radiusM }) : t('jobs.map.empty');
+    if (FenceMap && showsMap)
+      return (
+        <FenceMap fence={fence} label={label} color={accent} showsYou={you !== null} onMovePin={onMovePin} />
+      );
+    return fence ? (
       <FencePlan fence={fence} label={label} you={you} onMovePin={onMovePin} />
+    ) : (
+      <EmptyState icon="location-outline" title={label} />
     );
   }
 
@@ -44,7 +48,7 @@ export function FenceEditor({ fence, you, onMovePin, onUseLocation }: FenceEdito
       >
         {draw()}
         <View className="absolute bottom-3 right-3 gap-2">
-          {fence && hasMap && (
+          {hasMap && (
             <IconButton
               icon={prefersPlan ? 'map-outline' : 'disc-outline'}
               label={t(prefersPlan ? 'jobs.map.showMap' : 'jobs.map.showPlan')}
@@ -59,12 +63,12 @@ export function FenceEditor({ fence, you, onMovePin, onUseLocation }: FenceEdito
           />
         </View>
       </View>
-      {fence && (
+      {(fence || showsMap) && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="caption" color="muted" className="shrink">
-            {t('jobs.map.hint')}
+            {t(fence ? 'jobs.map.hint' : 'jobs.map.emptyHint')}
           </Text>
-          {you && (
+          {fence && you && (
             <Pill
               tone={isInside(fence, you) ? 'go' : 'wait'}
               label={t('jobs.map.youAway', { distance: distanceText(distanceM(fence, you)) })}
