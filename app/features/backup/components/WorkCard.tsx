@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
@@ -15,6 +16,8 @@ interface WorkCardProps {
 /** Takes a screen's place during a long job. */
 export function WorkCard({ kind, ...props }: WorkCardProps) {
   const { t } = useTranslation();
+  // A restore can take an hour, and a phone that locks itself suspends the app.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Card>
       <Text>{t(kind === 'restore' ? 'backup.work.checksFirst' : 'backup.work.keepOpen')}</Text>
