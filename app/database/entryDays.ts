@@ -7,7 +7,7 @@ import { listClosedEntries, selectEntries, type EntrySpan, type NamedEntry } fro
 type Whose = Pick<EntrySpan, 'jobId' | 'crewId'>;
 
 /** Entries keep their own zones, which run from 14 hours ahead of UTC to 12 behind. */
-function spanInAnyZone({ start, end }: DayRange): EntrySpan {
+export function spanInAnyZone({ start, end }: DayRange): EntrySpan {
   return { from: Date.parse(start) - 14 * HOUR_MS, to: Date.parse(end) + DAY_MS + 12 * HOUR_MS };
 }
 

@@ -20,7 +20,7 @@ interface Situation<Site> {
   today: Day;
 }
 
-type JobFence = Fence & { id: string };
+export type JobFence = Fence & { id: string };
 
 /** The held pick's job, until the day ends or a fix falls outside its fence. */
 export function heldJob<Site extends JobFence>({

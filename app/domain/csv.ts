@@ -1,5 +1,5 @@
 /** Digits of our own making, such as "8.00" or a western longitude, which are written as they are. */
-export interface CsvNumber {
+interface CsvNumber {
   number: string;
 }
 

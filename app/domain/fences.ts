@@ -20,7 +20,7 @@ export interface Fix extends Position {
 
 export const FENCE_RADIUS_M = { min: 50, max: 1000, usual: 150 } as const;
 export const WORST_USABLE_ACCURACY_M = 100;
-export const OLDEST_USABLE_FIX_MS = 60_000;
+const OLDEST_USABLE_FIX_MS = 60_000;
 
 const EARTH_RADIUS_M = 6_371_000;
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
@@ -69,7 +69,7 @@ export function nearestFence<Site extends Fence>(jobs: readonly Site[], position
 const wrapLongitude = (degrees: number) => ((((degrees + 180) % 360) + 360) % 360) - 180;
 
 /** Meters on a flat plan around a point, which is true enough across a job site. */
-export interface Offset {
+interface Offset {
   eastM: number;
   northM: number;
 }

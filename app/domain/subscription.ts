@@ -2,7 +2,7 @@ import { DAY_MS } from './calendar';
 import type { Entitlement, Plan } from './records/entitlement';
 import type { Result } from './result';
 
-export interface PlanOffer {
+interface PlanOffer {
   plan: Plan;
   priceCents: number;
   trialDays: number;

@@ -7,6 +7,7 @@ import {
   CloudStorageScope,
 } from 'react-native-cloud-storage';
 import { FolderError, joinPath, splitPath, type Folder } from '@/domain/backup/folder';
+import { pause } from '@/domain/pause';
 import { withPlainProblems } from './plainProblems';
 import { withScratchFile } from './scratchFile';
 
@@ -43,9 +44,9 @@ export function iCloudFolder(): Folder {
     await startFetching(path);
     for (let waited = 0; !(await hasArrived(path));) {
       if (waited > DOWNLOAD_DEADLINE_MS) throw new FolderError('slow');
-      const pause = Math.min(waited + 10, LONGEST_POLL_MS);
-      await new Promise((resolve) => setTimeout(resolve, pause));
-      waited += pause;
+      const wait = Math.min(waited + 10, LONGEST_POLL_MS);
+      await pause(wait);
+      waited += wait;
     }
   }
 

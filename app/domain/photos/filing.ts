@@ -1,4 +1,5 @@
-import { FENCE_RADIUS_M, isInside, nearestFence, type Fence, type Position } from '../fences';
+import type { JobFence } from '../activeJob';
+import { FENCE_RADIUS_M, isInside, nearestFence, type Position } from '../fences';
 import type { FiledBy } from '../records/photo';
 
 export const LATE_FIX_MS = 10_000;
@@ -13,8 +14,6 @@ export interface Shot {
   /** Taken with no fix, for a job carried over from earlier, and nothing has settled it since. */
   inDoubt: boolean;
 }
-
-type JobFence = Fence & { id: string };
 
 /** The job on Camera's banner, and why it is there. */
 export interface BannerJob<Site = JobFence> {

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { watchTables } from '@/database/changes';
 import { database } from '@/database/connection';
 import { findUnmeasuredPhoto } from '@/database/photoUpkeep';
-import type { Db } from '@/database/schema';
 import { groupBy } from '@/domain/collections';
 import type { Photo } from '@/domain/records/photo';
 import { i18n } from '@/locales/i18n';
@@ -24,8 +23,7 @@ function tellOfInterrupted(photos: Photo[]) {
 }
 
 function startUpkeep(): () => void {
-  // Kept per database, as a restore can bring the files back.
-  const unreadable = new WeakMap<Db, string[]>();
+  const unreadableIds: string[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = false;
   let stopped = false;
@@ -36,14 +34,12 @@ function startUpkeep(): () => void {
   }
 
   async function prepareNextPhoto() {
-    const db = database();
-    const skippedIds = unreadable.get(db) ?? [];
-    const photo = await findUnmeasuredPhoto(db, skippedIds);
+    const photo = await findUnmeasuredPhoto(database(), unreadableIds);
     if (!photo) return;
     // Hashing holds up JavaScript, so it gives way to the shutter.
     if (arrivingPhotoIds.size === 0) {
       await photoCopy(photo, THUMBNAIL).catch(() => {});
-      await measurePhoto(photo).catch(() => unreadable.set(db, [...skippedIds, photo.id]));
+      await measurePhoto(photo).catch(() => unreadableIds.push(photo.id));
     }
     waitForQuiet();
   }

@@ -1,13 +1,14 @@
 import { findLogDepth, listLogEntries, listLogNotes, listLogPhotos } from '@/database/dailyLog';
+import { spanInAnyZone } from '@/database/entryDays';
 import type { Db } from '@/database/schema';
 import type { NamedEntry } from '@/database/timeEntries';
-import { HOUR_MS, type Day } from '@/domain/calendar';
+import type { Day } from '@/domain/calendar';
 import { groupBy, sumOf } from '@/domain/collections';
 import type { DailyNote } from '@/domain/records/jobNotes';
 import { compareNames } from '@/domain/text';
 import { dayOf } from '@/domain/timeZone';
 
-export type LogPhoto = Awaited<ReturnType<typeof listLogPhotos>>[number];
+type LogPhoto = Awaited<ReturnType<typeof listLogPhotos>>[number];
 
 export type LogRow = { key: string; day: Day; jobId: string; jobName: string } & (
   | { kind: 'day' | 'job' }
@@ -17,12 +18,11 @@ export type LogRow = { key: string; day: Day; jobId: string; jobName: string } &
 );
 
 const EARLIEST_DAY = '0001-01-01';
-const FURTHEST_ZONE_AHEAD_MS = 14 * HOUR_MS;
 
 async function listRecordRows(db: Db, onlyJobId: string | undefined, since: Day): Promise<LogRow[]> {
   const photos = await listLogPhotos(db, onlyJobId, since);
   const notes = await listLogNotes(db, onlyJobId, since);
-  const entries = await listLogEntries(db, onlyJobId, Date.parse(since) - FURTHEST_ZONE_AHEAD_MS);
+  const entries = await listLogEntries(db, onlyJobId, spanInAnyZone({ start: since, end: since }).from);
   const rowOf = ({ id, jobId, jobName }: { id: string; jobId: string; jobName: string }, day: Day) => ({
     key: id,
     day,

@@ -7,7 +7,7 @@ import { FENCE_RADIUS_M, type Point } from '@/domain/fences';
 import type { Job } from '@/domain/records/job';
 import { accept, refuse, type Result } from '@/domain/result';
 
-export type JobDetails = Omit<Job, 'id' | 'createdAt' | 'updatedAt' | 'photoCount' | 'lastActivityAt'>;
+type JobDetails = Omit<Job, 'id' | 'createdAt' | 'updatedAt' | 'photoCount' | 'lastActivityAt'>;
 
 export interface CrewOnTheClock {
   kind: 'crewOnTheClock';

@@ -20,7 +20,7 @@ import {
 import type { EntryWithBreaks } from '@/domain/records/time';
 import { accept, refuse, type Result } from '@/domain/result';
 
-export interface PunchRequest {
+interface PunchRequest {
   kind: PunchKind;
   crewIds: readonly string[];
   /** Only clocking in and switching job need these two. */
