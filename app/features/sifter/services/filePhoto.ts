@@ -5,7 +5,7 @@ import { importPhoto, type ImportRefusal } from '@/features/photos/services/impo
 import type { FoundPhoto } from '../types';
 import { notYetFiled } from './notYetFiled';
 
-export type FilingProblem = ImportRefusal['kind'] | 'unavailable';
+type FilingProblem = ImportRefusal['kind'] | 'unavailable';
 
 // Filing carries on after the screen is left, so a second visit could send the same photo again.
 const filing = createLock();
