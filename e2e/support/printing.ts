@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
-// PDF.js trims its font buffers with this, which Node 20 lacks.
+// eslint-disable-next-line no-extend-native -- PDF.js trims its font buffers with this, which Node 20 lacks
 ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
   return this.slice(0, length);
 };
