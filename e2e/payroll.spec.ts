@@ -44,13 +44,19 @@ test('a free user fixes what the review finds, reaches the Paywall, and the down
   await expectAccessible(page);
 
   await tap(page, 'Set clock-out, Ángel Peña');
-  await tap(page, 'Set clock-out');
   await page.getByLabel('Clock-out', { exact: true }).fill('16:15');
+  await tap(page, 'Forgot to punch', 'radio');
+  await tap(page, 'Set clock-out');
+  await expect(control(page, 'Export')).toBeVisible();
+
+  await tap(page, 'Back');
+  await tap(page, /^Ángel Peña, Thu, Jan 7/);
   await tap(page, 'Add break');
   await tap(page, 'Forgot to punch', 'radio');
   await expectAccessible(page);
   await tap(page, 'Save correction');
 
+  await tap(page, 'Export payroll');
   await tap(page, 'Export');
   await expect(control(page, 'Get Pro', 'heading')).toBeVisible();
   await tap(page, 'Start free trial');

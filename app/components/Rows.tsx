@@ -39,6 +39,7 @@ export function RowGroup({ title, children }: RowGroupProps) {
 }
 
 const ROW = 'flex-row items-center gap-3 py-3';
+const DENSE_ROW = 'flex-row items-center gap-3 py-1';
 
 interface RowContentProps {
   label: string;
@@ -113,14 +114,14 @@ export function CheckMark({ checked }: { checked: boolean }) {
   );
 }
 
-export function CheckRow({ value, onChange, ...content }: ToggleRowProps) {
+export function CheckRow({ value, onChange, dense, ...content }: ToggleRowProps & { dense?: boolean }) {
   return (
     <Tappable
       role="checkbox"
       aria-checked={value}
       label={spokenLabel(content)}
       onPress={() => onChange(!value)}
-      className={ROW}
+      className={dense ? DENSE_ROW : ROW}
     >
       <CheckMark checked={value} />
       <RowContent {...content} />

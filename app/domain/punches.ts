@@ -1,4 +1,4 @@
-import { DAY_MS } from './calendar';
+import { DAY_MS, HOUR_MS } from './calendar';
 import { distanceM, isInside, isUsable, type Fence, type Fix } from './fences';
 import { LIMITS } from './limits';
 import type { EntryWithBreaks } from './records/time';
@@ -19,15 +19,21 @@ export function checkFence(fence: Fence, fix: Fix | null, now: number): Result<F
     : refuse({ kind: 'outside', distanceM: Math.round(distanceM(fence, fix)) });
 }
 
+/** Open for so long that its clock-out was probably missed. */
+export function isOverdue(open: EntryWithBreaks, now: number): boolean {
+  return now - open.clockIn > LIMITS.longShiftHours * HOUR_MS;
+}
+
 /** Whether a punch means anything for someone with this open entry. Anyone else ticked is passed over. */
 export function concerns(
   kind: PunchKind,
   open: EntryWithBreaks | undefined,
   jobId: string | undefined,
+  now: number,
 ): boolean {
   switch (kind) {
     case 'clockIn':
-      return !open || open.jobId !== jobId;
+      return !open || open.jobId !== jobId || isOverdue(open, now);
     case 'switchJob':
       return open !== undefined && open.jobId !== jobId;
     case 'startBreak':
@@ -39,7 +45,7 @@ export function concerns(
   }
 }
 
-export type HoldReason = 'onAnotherJob' | 'clockBehind' | 'openTooLong';
+export type HoldReason = 'onAnotherJob' | 'missedClockOut' | 'clockBehind' | 'openTooLong';
 
 /** What keeps one person from a punch that concerns them. */
 export function holdReason(
@@ -49,7 +55,7 @@ export function holdReason(
   now: number,
 ): HoldReason | null {
   if (!open) return now < (lastClockOut ?? 0) ? 'clockBehind' : null;
-  if (kind === 'clockIn') return 'onAnotherJob';
+  if (kind === 'clockIn') return isOverdue(open, now) ? 'missedClockOut' : 'onAnotherJob';
   if (now <= open.clockIn || open.breaks.some(({ start, end }) => now < (end ?? start))) return 'clockBehind';
   return now - open.clockIn > LIMITS.entryDays * DAY_MS ? 'openTooLong' : null;
 }

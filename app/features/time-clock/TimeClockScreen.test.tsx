@@ -1,6 +1,6 @@
 import { launchApp, openTab, tap, type } from '@test/app';
-import { aCrewMember, aJob, anEntry, metersNorth, SITE } from '@test/records';
-import { seed } from '@test/seed';
+import { aCrewMember, aJob, anEntry, at, metersNorth, SITE } from '@test/records';
+import { seed, setClock } from '@test/seed';
 import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { phoneLock } from '@test/stand-ins/expo-local-authentication';
@@ -8,7 +8,7 @@ import { gps, isWatching, standAt } from '@test/stand-ins/expo-location';
 import { setOnline } from '@test/stand-ins/expo-network';
 import { Linking, Platform } from 'react-native';
 import { database } from '@/database/connection';
-import { listOpenEntries } from '@/database/timeEntries';
+import { listOpenEntries, selectEntries } from '@/database/timeEntries';
 
 const kitchen = aJob();
 const roof = aJob({ name: 'Roof', ...metersNorth(5000), lastActivityAt: 0 });
@@ -59,6 +59,58 @@ test('check 7: a second job is blocked, and a switch is offered', async () => {
   expect(await onTheClock()).toEqual(['Dana Ortiz Roof']);
   await tap('Switch job');
   expect(await onTheClock()).toEqual(['Dana Ortiz Kitchen']);
+});
+
+describe('the morning after a missed clock-out', () => {
+  const leftOpen = (person, time, job = kitchen) =>
+    anEntry({ crewId: person.id, jobId: job.id, clockIn: at(time) });
+  beforeEach(() => setClock(at('2027-01-06 07:00')));
+
+  test('one correction closes the crew that started together, and not the night shift', async () => {
+    const sam = aCrewMember({ name: 'Sam Night' });
+    await openTimeClock({
+      crewMember: [dana, luis, sam],
+      timeEntry: [
+        leftOpen(dana, '2027-01-05 07:00'),
+        leftOpen(luis, '2027-01-05 07:20'),
+        leftOpen(sam, '2027-01-05 23:00'),
+      ],
+    });
+    await screen.findByText('Dana Ortiz and Luis Peña have been on the clock for over 16 hours.');
+    await tap('Set the clock-out time');
+    await tap('Forgot to punch', 'radio');
+    await tap('Set clock-out');
+    const clockOut = at('2027-01-05 15:30');
+    expect(await selectEntries(database(), (where) => where.and([]))).toMatchObject([
+      { crewId: dana.id, clockOut },
+      { crewId: luis.id, clockOut },
+      { crewId: sam.id, clockOut: null },
+    ]);
+  });
+
+  test.each([kitchen, roof])(
+    'clocking in leads to the open shift at $name, never to a switch',
+    async (job) => {
+      await openTimeClock({ timeEntry: [leftOpen(dana, '2027-01-05 07:00', job)] });
+      await tap('Everyone (2)', 'checkbox');
+      await tap('Clock in');
+      await screen.findByText('The last shift is still open');
+      expect(await onTheClock()).toEqual([`Dana Ortiz ${job.name}`, 'Luis Peña Kitchen']);
+      await tap('Set the clock-out time');
+      await tap('Forgot to punch', 'radio');
+      await tap('Set clock-out');
+      expect(await onTheClock()).toEqual(['Luis Peña Kitchen']);
+    },
+  );
+
+  test('Crew mode says how to go on, and offers no correction', async () => {
+    await openTimeClock({ timeEntry: [leftOpen(dana, '2027-01-05 07:00')] });
+    await tap('Crew mode');
+    await tap('Start Crew mode');
+    await clockDanaIn();
+    await screen.findByText(/^Clock out, then clock in again/);
+    expect(screen.queryByText('Set the clock-out time', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 test('a fix that never comes, then a poor one, asks to wait and shows the accuracy', async () => {

@@ -20,6 +20,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { useCrewMode } from '@/store/crewMode';
 import { CrewShortcuts } from './components/CrewShortcuts';
+import { OverdueNotice } from './components/OverdueNotice';
 import { PersonCard } from './components/PersonCard';
 import { PunchPanel } from './components/PunchPanel';
 import { SiteCard } from './components/SiteCard';
@@ -27,6 +28,7 @@ import type { RosterPerson } from './types';
 import { useCrewModeSwitch } from './useCrewModeSwitch';
 
 const NOBODY: ReadonlySet<string> = new Set();
+const Gap = () => <View className="h-2" />;
 
 async function loadRoster(db: Db): Promise<RosterPerson[]> {
   const openEntries = new Map((await listOpenEntries(db)).map((entry) => [entry.crewId, entry]));
@@ -56,13 +58,10 @@ export function TimeClockScreen() {
     (id: string) => setTickedIds((ids) => toggled(isOwner || ids.has(id) ? ids : NOBODY, id)),
     [isOwner],
   );
-  const correct = useCallback(
-    (entryId: string) => navigation.navigate('EntryEdit', { entryId }),
-    [navigation],
-  );
 
   const top = (
     <View className="mb-3 gap-3">
+      {isOwner && roster && <OverdueNotice roster={roster} now={now} />}
       {job ? (
         <SiteCard job={job} fix={fix} onChangeJob={() => setPickingJob(true)} />
       ) : (
@@ -101,6 +100,7 @@ export function TimeClockScreen() {
       ticked={roster.filter(({ id }) => tickedIds.has(id))}
       jobId={job?.id}
       isInside={Boolean(job && fix && isInside(job, fix))}
+      now={now}
       onPunched={() => setTickedIds(NOBODY)}
     />
   );
@@ -127,6 +127,7 @@ export function TimeClockScreen() {
         <List
           data={roster}
           keyExtractor={({ id }) => id}
+          ItemSeparatorComponent={Gap}
           ListHeaderComponent={top}
           ListEmptyComponent={
             <EmptyState
@@ -137,13 +138,7 @@ export function TimeClockScreen() {
             />
           }
           renderItem={({ item: person }) => (
-            <PersonCard
-              person={person}
-              now={now}
-              ticked={tickedIds.has(person.id)}
-              onToggle={toggle}
-              onCorrect={isOwner ? correct : undefined}
-            />
+            <PersonCard person={person} now={now} ticked={tickedIds.has(person.id)} onToggle={toggle} />
           )}
         />
       )}

@@ -1,6 +1,7 @@
 import { groupBy } from '@/domain/collections';
 import { LIMITS } from '@/domain/limits';
 import { i18n } from '@/locales/i18n';
+import { useCrewMode } from '@/store/crewMode';
 import { confirm, tell } from '@/store/dialogs';
 import { explainNoFix } from '@/utils/locationWords';
 import type { HeldBack, PunchRefusal } from './services/punch';
@@ -17,9 +18,9 @@ export function explainRefusal(refusal: PunchRefusal): Promise<void> {
   });
 }
 
-/** Says who was left out and why. Gives the people whom the user then wants switched to this job. */
-export async function explainHeldBack(heldBack: HeldBack[]): Promise<string[]> {
-  let switching: string[] = [];
+/** Says who was left out and why. Gives whom the user then wants switched here, or an entry to close. */
+export async function explainHeldBack(heldBack: HeldBack[]) {
+  const wanted: { switching?: string[]; closing?: string } = {};
   for (const [reason, people] of groupBy(heldBack, (person) => person.reason)) {
     const text = {
       tone: 'wait',
@@ -29,10 +30,18 @@ export async function explainHeldBack(heldBack: HeldBack[]): Promise<string[]> {
         jobName ? t('clock.personAtJob', { name, job: jobName }) : name,
       ),
     } as const;
-    if (reason !== 'onAnotherJob') await tell(text);
-    else if (await confirm(text, t('clock.action.switchJob'))) switching = people.map(({ crewId }) => crewId);
+    if (reason === 'onAnotherJob') {
+      if (await confirm(text, t('clock.action.switchJob')))
+        wanted.switching = people.map(({ crewId }) => crewId);
+    } else if (reason !== 'missedClockOut') {
+      await tell(text);
+    } else if (useCrewMode.getState().on) {
+      await tell({ ...text, message: t('clock.held.missedClockOut.forCrew') });
+    } else if (await confirm(text, t('clock.setClockOut'))) {
+      wanted.closing = people[0]?.openEntryId;
+    }
   }
-  return switching;
+  return wanted;
 }
 
 export function namesText([first, second, ...others]: string[]): string {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
@@ -13,6 +14,7 @@ import { punch, undoPunch, type Punched } from './services/punch';
 /** Punching at a job, and the latest punch for as long as it can be undone. */
 export function usePunching(jobId: string | undefined, onPunched: () => void) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [latest, setLatest] = useState<Punched>();
 
   useEffect(() => {
@@ -30,8 +32,9 @@ export function usePunching(jobId: string | undefined, onPunched: () => void) {
       setLatest(result.value);
       onPunched();
     }
-    const switching = await explainHeldBack(result.value.heldBack);
-    if (switching.length > 0) await punchCrew('switchJob', switching);
+    const { switching, closing } = await explainHeldBack(result.value.heldBack);
+    if (switching) await punchCrew('switchJob', switching);
+    if (closing) navigation.navigate('MissedClockOut', { entryId: closing });
   }
 
   const undo = useAction(async (punched: Punched) => {

@@ -10,7 +10,10 @@ export const clock = {
   onBreak: 'On break',
   inSince: '{{job}}, since {{time}}',
   breakSince: '{{job}}, on break since {{time}}',
-  forgotten: 'On the clock for over {{hours}} hours. Was a clock-out missed?',
+  stillIn: 'Still in?',
+  pickFirst: 'Pick a name first',
+  overdue_one: '{{names}} has been on the clock for over {{hours}} hours.',
+  overdue_other: '{{names}} have been on the clock for over {{hours}} hours.',
   setClockOut: 'Set the clock-out time',
   personAtJob: '{{name}}, at {{job}}',
   twoNames: '{{first}} and {{second}}',
@@ -59,6 +62,11 @@ export const clock = {
     onAnotherJob: {
       title: 'Already clocked in at another job',
       message: 'Nobody can be on two jobs at once. Switching clocks them out there and in here.',
+    },
+    missedClockOut: {
+      title: 'The last shift is still open',
+      message: 'Set the time that it really ended, then clock in again.',
+      forCrew: 'Clock out, then clock in again. Tell whoever does payroll when you really left.',
     },
     clockBehind: {
       title: "This phone's clock is behind",

@@ -12,7 +12,10 @@ export const clock: typeof english = {
   onBreak: 'Descanso',
   inSince: '{{job}}, entrada: {{time}}',
   breakSince: '{{job}}, descanso: {{time}}',
-  forgotten: 'Lleva más de {{hours}} horas en turno. ¿Faltó marcar la salida?',
+  stillIn: '¿Sigue?',
+  pickFirst: 'Elige un nombre',
+  overdue_one: '{{names}} lleva más de {{hours}} horas en turno.',
+  overdue_other: '{{names}} llevan más de {{hours}} horas en turno.',
   setClockOut: 'Poner la hora de salida',
   personAtJob: '{{name}}, en {{job}}',
   twoNames: '{{first}} y {{second}}',
@@ -65,6 +68,11 @@ export const clock: typeof english = {
       title: 'Ya hay una entrada en otra obra',
       message:
         'Nadie puede estar en dos obras a la vez. Al cambiar, se marca la salida allá y la entrada aquí.',
+    },
+    missedClockOut: {
+      title: 'El último turno sigue abierto',
+      message: 'Pon la hora a la que terminó y vuelve a marcar entrada.',
+      forCrew: 'Marca salida y vuelve a marcar entrada. Dile a quien hace la nómina a qué hora saliste.',
     },
     clockBehind: {
       title: 'El reloj del teléfono está atrasado',

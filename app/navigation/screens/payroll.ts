@@ -3,6 +3,7 @@ import { PayrollExportScreen } from '@/features/payroll/PayrollExportScreen';
 import { ProviderSetupScreen } from '@/features/payroll/ProviderSetupScreen';
 import { CrewCorrectionScreen } from '@/features/timesheet/CrewCorrectionScreen';
 import { EntryEditScreen } from '@/features/timesheet/EntryEditScreen';
+import { MissedClockOutScreen } from '@/features/timesheet/MissedClockOutScreen';
 import { PayRulesScreen } from '@/features/timesheet/PayRulesScreen';
 import { RateEditScreen } from '@/features/timesheet/RateEditScreen';
 import { TimesheetScreen } from '@/features/timesheet/TimesheetScreen';
@@ -13,6 +14,7 @@ export const payrollScreens: ScreensOf<PayrollRoutes> = {
   Timesheet: TimesheetScreen,
   EntryEdit: EntryEditScreen,
   CrewCorrection: CrewCorrectionScreen,
+  MissedClockOut: MissedClockOutScreen,
   PayRules: PayRulesScreen,
   RateEdit: RateEditScreen,
   PayrollExport: PayrollExportScreen,

@@ -6,6 +6,7 @@ export type PayrollRoutes = {
   Timesheet: { entryId?: string } | undefined;
   EntryEdit: { entryId: string };
   CrewCorrection: { day: Day; jobId?: string };
+  MissedClockOut: { entryId: string };
   PayRules: undefined;
   RateEdit: { crewId: string };
   /** `day` is any day of the pay period. */

@@ -58,8 +58,9 @@ function FindingCard({
   const facts = { provider, ...useFacts(finding) };
   const say = (part: 'title' | 'detail' | 'fix' | 'pass') =>
     t(`payroll.review.${finding.kind}.${part}`, facts);
+  const editor = finding.kind === 'open' ? 'MissedClockOut' : 'EntryEdit';
   const fix = () =>
-    'entry' in finding ? navigation.navigate('EntryEdit', { entryId: finding.entry.id }) : onSetUp();
+    'entry' in finding ? navigation.navigate(editor, { entryId: finding.entry.id }) : onSetUp();
   const labeled = (label: string) => ({
     label,
     'aria-label': `${label}, ${facts.name}`,

@@ -2,12 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CARD_SHADOW, CARD_SURFACE } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { CheckRow } from '@/components/Rows';
 import type { NamedEntry } from '@/database/timeEntries';
-import { HOUR_MS } from '@/domain/calendar';
-import { LIMITS } from '@/domain/limits';
+import { isOverdue } from '@/domain/punches';
 import { dayOf } from '@/domain/timeZone';
 import { useFormat } from '@/hooks/useFormat';
 import type { RosterPerson } from '../types';
@@ -17,8 +15,6 @@ interface PersonCardProps {
   now: number;
   ticked: boolean;
   onToggle(crewId: string): void;
-  /** Left out in Crew mode. */
-  onCorrect?(entryId: string): void;
 }
 
 export const PersonCard = memo(function PersonCard({
@@ -26,11 +22,11 @@ export const PersonCard = memo(function PersonCard({
   now,
   ticked,
   onToggle,
-  onCorrect,
 }: PersonCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const onBreak = open?.status === 'onBreak';
+  const state = open && isOverdue(open, now) ? 'stillIn' : onBreak ? 'onBreak' : 'working';
 
   function statusOf({ jobName, clockIn, breaks, timeZone }: NamedEntry) {
     const since = breaks.find(({ end }) => end === null)?.start ?? clockIn;
@@ -45,23 +41,14 @@ export const PersonCard = memo(function PersonCard({
       style={CARD_SHADOW}
     >
       <CheckRow
+        dense
         label={name}
         detail={open ? statusOf(open) : t('clock.off')}
         value={ticked}
         onChange={() => onToggle(id)}
       >
-        {open && (
-          <Pill tone={onBreak ? 'wait' : 'go'} label={t(onBreak ? 'clock.onBreak' : 'clock.working')} />
-        )}
+        {open && <Pill tone={state === 'working' ? 'go' : 'wait'} label={t(`clock.${state}`)} />}
       </CheckRow>
-      {open && now - open.clockIn > LIMITS.longShiftHours * HOUR_MS && (
-        <View className="pb-3">
-          <Notice
-            message={t('clock.forgotten', { hours: LIMITS.longShiftHours })}
-            action={onCorrect && { label: t('clock.setClockOut'), onPress: () => onCorrect(open.id) }}
-          />
-        </View>
-      )}
     </View>
   );
 });

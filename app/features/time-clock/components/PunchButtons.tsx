@@ -4,6 +4,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { concerns, type PunchKind } from '@/domain/punches';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { tones } from '@/theme/tones';
 import type { RosterPerson } from '../types';
 
@@ -20,16 +21,18 @@ interface PunchButtonsProps {
   ticked: RosterPerson[];
   jobId: string | undefined;
   isInside: boolean;
+  now: number;
   busy: boolean;
   onPunch(kind: PunchKind): void;
 }
 
 /** The one big button, with whatever else the ticked people can do on either side. */
-export function PunchButtons({ ticked, jobId, isInside, busy, onPunch }: PunchButtonsProps) {
+export function PunchButtons({ ticked, jobId, isInside, now, busy, onPunch }: PunchButtonsProps) {
   const { t } = useTranslation();
-  const offers = (kind: PunchKind) => ticked.some(({ open }) => concerns(kind, open, jobId));
+  const isShort = useShortScreen();
+  const offers = (kind: PunchKind) => ticked.some(({ open }) => concerns(kind, open, jobId, now));
   const allOnTheClock = ticked.length > 0 && ticked.every(({ open }) => open);
-  const allArriving = isInside && ticked.every(({ open }) => concerns('clockIn', open, jobId));
+  const allArriving = isInside && ticked.every(({ open }) => concerns('clockIn', open, jobId, now));
   const main = allOnTheClock && !allArriving ? 'clockOut' : 'clockIn';
 
   const side = (...kinds: (keyof typeof SIDE_BUTTONS)[]) => (
@@ -58,17 +61,28 @@ export function PunchButtons({ ticked, jobId, isInside, busy, onPunch }: PunchBu
 
   return (
     <View className="flex-row items-center gap-2">
-      {side('startBreak', 'endBreak')}
+      {ticked.length > 0 ? (
+        side('startBreak', 'endBreak')
+      ) : (
+        <Text variant="small" color="muted" maxFontSizeMultiplier={1.2} className="flex-1">
+          {t('clock.pickFirst')}
+        </Text>
+      )}
       <Tappable
         label={t(`clock.action.${main}`)}
         disabled={ticked.length === 0}
         aria-busy={busy}
         onPress={() => onPunch(main)}
-        className={`h-28 w-28 items-center justify-center rounded-full px-2 ${main === 'clockIn' ? 'bg-go-fill' : 'bg-stop-fill'}`}
+        className={`${isShort ? 'h-[88px] w-[88px]' : 'h-28 w-28'} items-center justify-center rounded-full px-2 ${main === 'clockIn' ? 'bg-go-fill' : 'bg-stop-fill'}`}
         style={SHADOW}
       >
-        <Icon name={busy ? 'hourglass-outline' : 'power'} size={36} color="white" />
-        <Text variant="strong" color="white" maxFontSizeMultiplier={1.2} className="text-center">
+        <Icon name={busy ? 'hourglass-outline' : 'power'} size={isShort ? 26 : 36} color="white" />
+        <Text
+          variant={isShort ? 'label' : 'strong'}
+          color="white"
+          maxFontSizeMultiplier={1.2}
+          className="text-center"
+        >
           {t(`clock.action.${main}`)}
         </Text>
       </Tappable>

@@ -7,6 +7,7 @@ interface PunchPanelProps {
   ticked: RosterPerson[];
   jobId: string | undefined;
   isInside: boolean;
+  now: number;
   onPunched(): void;
 }
 

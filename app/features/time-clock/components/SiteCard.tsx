@@ -12,6 +12,7 @@ import type { JobSite } from '@/domain/records/job';
 import { dayOf } from '@/domain/timeZone';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { distanceText } from '@/utils/locationWords';
 
 function LiveTime() {
@@ -56,6 +57,7 @@ interface SiteCardProps {
 
 export function SiteCard({ job, fix, onChangeJob }: SiteCardProps) {
   const { t } = useTranslation();
+  const isShort = useShortScreen();
   return (
     <Card className="gap-3">
       <Tappable
@@ -72,7 +74,7 @@ export function SiteCard({ job, fix, onChangeJob }: SiteCardProps) {
         <Icon name="chevron-down" size={18} color="accent" />
       </Tappable>
       {fix ? <FenceStatus job={job} fix={fix} /> : <LocationNotice />}
-      <LiveTime />
+      {!isShort && <LiveTime />}
     </Card>
   );
 }

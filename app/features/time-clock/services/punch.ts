@@ -35,6 +35,7 @@ export interface HeldBack {
   name: string;
   reason: HoldReason;
   jobName?: string;
+  openEntryId?: string;
 }
 
 export interface Punched {
@@ -74,10 +75,10 @@ export function punch(request: PunchRequest): Promise<Result<Punched, PunchRefus
     const punched: Punched = { kind, at: now, names: [], heldBack: [], before: [], after: [] };
     for (const { id: crewId, name, lastClockOut } of await listPunchers(db, crewIds)) {
       const { open, jobName } = onTheClock.get(crewId) ?? {};
-      if (!concerns(kind, open, jobId)) continue;
+      if (!concerns(kind, open, jobId, now)) continue;
       const reason = holdReason(kind, open, lastClockOut, now);
       if (reason) {
-        punched.heldBack.push({ crewId, name, reason, jobName });
+        punched.heldBack.push({ crewId, name, reason, jobName, openEntryId: open?.id });
         continue;
       }
       punched.names.push(name);

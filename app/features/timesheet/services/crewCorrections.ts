@@ -5,8 +5,9 @@ import { listEntriesAround } from '@/database/entryDays';
 import type { Db } from '@/database/schema';
 import { listOpenEntries, type NamedEntry } from '@/database/timeEntries';
 import { newId } from '@/device/ids';
-import { floorToMinute, type Day } from '@/domain/calendar';
+import { floorToMinute, HOUR_MS, type Day } from '@/domain/calendar';
 import {
+  clockTimeOf,
   closedAt,
   instantOn,
   isSameShift,
@@ -14,11 +15,14 @@ import {
   type ClockTime,
   type ShiftFault,
 } from '@/domain/payroll/shifts';
+import { suggestClockOut } from '@/domain/payroll/suggestions';
 import type { Shift } from '@/domain/records/pay';
 import type { CrewMember } from '@/domain/records/time';
 import { accept, refuse, type Result } from '@/domain/result';
 import { dayOf } from '@/domain/timeZone';
-import { checkShift, kindOfEdit, recordCorrection } from './corrections';
+import { checkShift, findEntry, kindOfEdit, recordCorrection } from './corrections';
+
+const SAME_START_MS = 2 * HOUR_MS;
 
 export type CrewFix = { day: Day; until: ClockTime } & (
   | { kind: 'shift'; from: ClockTime; job: { id: string; name: string } }
@@ -46,6 +50,18 @@ export async function listCrewOnDay(db: Db, day: Day): Promise<PersonsDay[]> {
   );
   const crew = await listCrew(db);
   return crew.map((person) => ({ person, entries: onDay.filter(({ crewId }) => crewId === person.id) }));
+}
+
+/** A likely end for an open entry, and everyone left on the clock with it, since crews forget together. */
+export async function suggestCrewClockOut(db: Db, entryId: string) {
+  const entry = await findEntry(db, entryId);
+  if (!entry) return null;
+  const { jobId, timeZone } = entry;
+  const { day, ...clockOut } = clockTimeOf(suggestClockOut(entry, Date.now()), timeZone);
+  const crewIds = (await listOpenEntries(db))
+    .filter((open) => open.jobId === jobId && Math.abs(open.clockIn - entry.clockIn) <= SAME_START_MS)
+    .map(({ crewId }) => crewId);
+  return { day, jobId, clockOut, crewIds };
 }
 
 function handMadeEntry(person: CrewMember, shift: Omit<Shift, 'breaks'>, timeZone: string): NamedEntry {
