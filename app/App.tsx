@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/DialogHost';
+import { WIDEST_PAGE } from '@/components/Screen';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { ToastHost } from '@/components/Toast';
 import { StartUp } from '@/features/first-run/StartUp';
@@ -19,15 +21,17 @@ export function App() {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style={useThemeName() === 'dark' ? 'light' : 'dark'} />
-          <ThemeScope className="flex-1 overflow-hidden bg-page">
-            <DialogHost>
-              <ScreenBoundary>
-                <StartUp>
-                  <RootNavigator />
-                </StartUp>
-              </ScreenBoundary>
-              <ToastHost />
-            </DialogHost>
+          <ThemeScope className="flex-1 items-center bg-field">
+            <View className="w-full flex-1 overflow-hidden bg-page" style={{ maxWidth: WIDEST_PAGE }}>
+              <DialogHost>
+                <ScreenBoundary>
+                  <StartUp>
+                    <RootNavigator />
+                  </StartUp>
+                </ScreenBoundary>
+                <ToastHost />
+              </DialogHost>
+            </View>
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -39,7 +39,13 @@ export function Header({ title, subtitle, left = <BackButton />, right }: Header
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={1} className="text-center">
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
               {subtitle}
             </Text>
           ) : null}

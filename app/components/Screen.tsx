@@ -4,6 +4,9 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './Header';
 
+/** On a tablet or a computer, the app is a column of this width. */
+export const WIDEST_PAGE = 560;
+
 interface ScreenProps extends Partial<HeaderProps> {
   children: ReactNode;
   /** Turn off when the content is a `List`, or lays itself out. */

@@ -35,15 +35,17 @@ interface StatTileProps {
   label: string;
   value: string;
   color?: TextColor;
+  /** Two to a row instead of three. */
+  wide?: boolean;
 }
 
-export function StatTile({ label, value, color }: StatTileProps) {
+export function StatTile({ label, value, color, wide }: StatTileProps) {
   return (
     <View
       accessible
       role="group"
       aria-label={`${label} ${value}`}
-      className={`${CARD_SURFACE} min-w-[28%] grow p-3`}
+      className={`${CARD_SURFACE} ${wide ? 'min-w-[45%]' : 'min-w-[28%]'} grow p-3`}
       style={CARD_SHADOW}
     >
       <Text variant="caption" color="muted">

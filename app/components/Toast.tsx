@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHADOW = { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' };
-const BELOW_HEADER = 64;
+const OVER_HEADER = 8;
 
 /** A short word that something worked. Refusals and failures get a dialog instead. */
 export function showToast(message: string, action?: Action): void {
@@ -15,12 +15,13 @@ export function showToast(message: string, action?: Action): void {
   Toast.show({ text1: message, props: { action }, visibilityTime: action ? 8000 : 3000 });
 }
 
+// One with a button takes taps, so it keeps clear of the header's buttons.
 function renderToast({ text1, isVisible, hide, props: { action } }: ToastConfigParams<{ action?: Action }>) {
   if (!isVisible) return null;
   return (
     <View
       role="status"
-      className={`min-h-12 w-11/12 flex-row items-center gap-3 rounded-xl border border-hairline bg-card pl-4 ${action ? '' : 'pointer-events-none pr-4'}`}
+      className={`min-h-12 w-11/12 flex-row items-center gap-3 rounded-xl border border-hairline bg-card pl-4 ${action ? 'mt-14' : 'pointer-events-none pr-4'}`}
       style={SHADOW}
     >
       <Icon name="checkmark-circle" color="go" />
@@ -42,5 +43,5 @@ function renderToast({ text1, isVisible, hide, props: { action } }: ToastConfigP
 }
 
 export function ToastHost() {
-  return <Toast config={{ success: renderToast }} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />;
+  return <Toast config={{ success: renderToast }} topOffset={useSafeAreaInsets().top + OVER_HEADER} />;
 }

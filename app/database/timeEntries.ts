@@ -2,6 +2,7 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { DAY_MS } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 import type { EntryWithBreaks } from '@/domain/records/time';
+import { compareNames } from '@/domain/text';
 import type { Db, Tables } from './schema';
 
 export interface NamedEntry extends EntryWithBreaks {
@@ -33,7 +34,7 @@ export async function selectEntries(db: Db, filter: EntryFilter): Promise<NamedE
   }
   for (const { breaks } of entries.values()) breaks.sort((a, b) => a.start - b.start);
   // Sorted here, as ORDER BY tempts SQLite to walk every entry in time order.
-  return [...entries.values()].sort((a, b) => a.clockIn - b.clockIn);
+  return [...entries.values()].sort((a, b) => a.clockIn - b.clockIn || compareNames(a.crewName, b.crewName));
 }
 
 export function listOpenEntries(db: Db): Promise<NamedEntry[]> {

@@ -9,5 +9,8 @@ export const system: System = {
   applyTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   },
+  applyLanguage(language) {
+    document.documentElement.lang = language;
+  },
   openSettings: null,
 };

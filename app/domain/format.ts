@@ -23,7 +23,7 @@ const STYLES = {
   },
   es: {
     locale: es,
-    dayHalves: ['a. m.', 'p. m.'],
+    dayHalves: ['a.\u00A0m.', 'p.\u00A0m.'],
     days: {
       weekday: 'EEE',
       month: "MMMM 'de' yyyy",

@@ -13,6 +13,9 @@ export function useAppliedPreferences(): void {
   );
   const language = chosen === 'system' ? phoneLanguage : chosen;
 
-  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    system.applyLanguage?.(language);
+  }, [language]);
   useLayoutEffect(() => system.applyTheme(theme), [theme]);
 }

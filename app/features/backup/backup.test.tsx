@@ -73,13 +73,13 @@ test('after three days with no backup Jobs says so, and each refusal gets guidan
 
     folderPicker.uri = androidDrive.addFolder('cloud');
     androidDrive.full = true;
-    await tap(/^Saved to “Backups”/);
+    await tap(/^Backs up to “Backups”/);
     await screen.findByText("There isn't enough space");
     await tap('OK');
     androidDrive.full = false;
   }
 
-  await tap(Platform.OS === 'ios' ? 'Back up now' : /^Saved to “Backups”/);
+  await tap(Platform.OS === 'ios' ? 'Back up now' : /^Backs up to “Backups”/);
   await waitFor(() => expect(useBackupStatus.getState().atRiskSince).toBeNull());
   await screen.findByText('1 job, 1 photo');
 });

@@ -57,7 +57,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     navigation.goBack();
   }
 
-  const hasTrial = offers?.some(({ plan, trialDays }) => plan === chosen && trialDays > 0);
+  function termsOf({ plan, priceCents, trialDays }: NonNullable<typeof offers>[number]) {
+    const price = t(`subscription.${plan}.price`, { price: format.money(priceCents) });
+    return trialDays > 0 ? t('subscription.trial', { days: trialDays, price }) : price;
+  }
+
+  const chosenOffer = offers?.find(({ plan }) => plan === chosen);
   const footer = waiting ? (
     <>
       <Loading />
@@ -65,8 +70,13 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     </>
   ) : (
     <>
+      {chosenOffer && (
+        <Text variant="label" className="text-center">
+          {termsOf(chosenOffer)}
+        </Text>
+      )}
       <Button
-        label={t(hasTrial ? 'subscription.startTrial' : 'subscription.subscribe')}
+        label={t(chosenOffer?.trialDays ? 'subscription.startTrial' : 'subscription.subscribe')}
         disabled={!offers}
         onPress={() => askStore(() => billing.purchase(chosen))}
       />
@@ -89,18 +99,15 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       </RowGroup>
       <View role="radiogroup" aria-label={t('subscription.plans')}>
         <RowGroup title={t('subscription.plans')}>
-          {offers?.map(({ plan, priceCents, trialDays }) => {
-            const price = t(`subscription.${plan}.price`, { price: format.money(priceCents) });
-            return (
-              <RadioRow
-                key={plan}
-                label={t(`subscription.${plan}.name`)}
-                detail={trialDays > 0 ? t('subscription.trial', { days: trialDays, price }) : price}
-                selected={plan === chosen}
-                onPress={() => setChosen(plan)}
-              />
-            );
-          }) ?? <Loading />}
+          {offers?.map((offer) => (
+            <RadioRow
+              key={offer.plan}
+              label={t(`subscription.${offer.plan}.name`)}
+              detail={termsOf(offer)}
+              selected={offer === chosenOffer}
+              onPress={() => setChosen(offer.plan)}
+            />
+          )) ?? <Loading />}
         </RowGroup>
       </View>
       <Text variant="small" color="muted" className="text-center">

@@ -38,11 +38,11 @@ export const backup = {
   place: {
     choose: 'Choose backup folder',
     name: {
-      iCloud: 'Saved to iCloud Drive',
-      cloud: 'Saved to your cloud drive',
-      phone: 'Saved to a folder on this phone',
-      computer: 'Saved to a folder on this computer',
-      named: 'Saved to “{{name}}”',
+      iCloud: 'Backs up to iCloud Drive',
+      cloud: 'Backs up to your cloud drive',
+      phone: 'Backs up to a folder on this phone',
+      computer: 'Backs up to a folder on this computer',
+      named: 'Backs up to “{{name}}”',
     },
     advice: {
       iCloud: 'iCloud uploads each backup in the background, as long as your iCloud storage has room.',

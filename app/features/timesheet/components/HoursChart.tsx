@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Card } from '@/components/Card';
+import { WIDEST_PAGE } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { daysIn } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
@@ -37,7 +38,7 @@ export function HoursChart({ sheet }: { sheet: Timesheet }) {
         <View aria-hidden className="pointer-events-none">
           <BarChart
             mode="stacked"
-            width={width - PAGE_AND_CARD_PADDING}
+            width={Math.min(width, WIDEST_PAGE) - PAGE_AND_CARD_PADDING}
             height={160}
             xKey="label"
             data={days.map(({ day, hundredths }) => ({

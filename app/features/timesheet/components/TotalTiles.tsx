@@ -14,16 +14,18 @@ export function TotalTiles({ people, kinds }: { people: PersonSheet[]; kinds: Ho
   const words = usePayWording();
   const hasPay = people.some(({ grossCents }) => grossCents !== null);
   const unrated = people.filter(({ grossCents, rows }) => grossCents === null && rows.length > 0);
+  const figures = words.columns(sumFigures(people), kinds);
 
   return (
     <>
       <TileRow>
-        {words.columns(sumFigures(people), kinds).map((figure) => (
+        {figures.map((figure) => (
           <StatTile
             key={figure.column}
             label={figure.label}
             value={figure.value}
             color={colorOfColumn(figure)}
+            wide={!hasPay && figures.length === 4}
           />
         ))}
         {hasPay && (
