@@ -23,7 +23,7 @@ function tellOfInterrupted(photos: Photo[]) {
 }
 
 function startUpkeep(): () => void {
-  const unreadableIds: string[] = [];
+  let unreadableIds: string[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = false;
   let stopped = false;
@@ -60,10 +60,13 @@ function startUpkeep(): () => void {
 
   waitForQuiet();
   const stopWatching = watchTables(['photo'], waitForQuiet);
+  // A restore can bring missing files back.
+  const stopWatchingRestores = watchTables([], () => (unreadableIds = []));
   return () => {
     stopped = true;
     clearTimeout(timer);
     stopWatching();
+    stopWatchingRestores();
   };
 }
 
