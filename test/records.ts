@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createCompany } from '@/database/company';
 import type { Db, TableName } from '@/database/schema';
 import { chunksOf } from '@/domain/collections';
+import { pendingPhoto } from '@/domain/photos/newPhoto';
 import type { Company } from '@/domain/records/company';
 import type { Job } from '@/domain/records/job';
 import type { DailyNote } from '@/domain/records/jobNotes';
 import type { Photo } from '@/domain/records/photo';
 import type { Break, CrewMember, TimeEntry } from '@/domain/records/time';
-import { dayOf, instantsAt } from '@/domain/timeZone';
+import { instantsAt } from '@/domain/timeZone';
 
 export const ZONE = 'America/Chicago';
 export const SITE = { lat: 35.12345, lng: -97.54321 };
@@ -80,36 +81,19 @@ export const aBreak = (fields: With<Break, 'entryId' | 'start'>): Break => ({
   ...fields,
 });
 
-export const aPhoto = ({
-  id = randomUUID(),
-  takenAt = LONG_AGO,
-  ...fields
-}: With<Photo, 'jobId'>): Photo => ({
-  id,
-  state: 'ready',
-  filePath: `photos/${id}.jpg`,
-  takenAt,
-  takenOn: dayOf(takenAt, ZONE),
-  timeZone: ZONE,
-  timeSource: 'capture',
-  ...SITE,
-  accuracyM: 5,
-  source: 'camera',
-  sourceAssetId: null,
-  filedBy: 'fence',
-  category: 'progress',
-  area: null,
-  note: '',
-  favorite: false,
-  isPrivate: false,
-  markup: [],
-  width: null,
-  height: null,
-  sha256: null,
-  sizeBytes: null,
-  createdAt: takenAt,
-  ...fields,
-});
+export const aPhoto = ({ id = randomUUID(), takenAt = LONG_AGO, ...fields }: With<Photo, 'jobId'>): Photo =>
+  pendingPhoto({
+    id,
+    state: 'ready',
+    takenAt,
+    createdAt: takenAt,
+    timeZone: ZONE,
+    ...SITE,
+    accuracyM: 5,
+    source: 'camera',
+    filedBy: 'fence',
+    ...fields,
+  });
 
 export const aNote = (fields: With<DailyNote, 'jobId' | 'date' | 'text'>): DailyNote => ({
   id: randomUUID(),

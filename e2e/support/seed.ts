@@ -54,7 +54,7 @@ async function swapDatabase(page: Page, replacement?: Uint8Array) {
   );
 }
 
-export async function writeFiles(page: Page, files: Record<string, Uint8Array | string>) {
+async function writeFiles(page: Page, files: Record<string, Uint8Array | string>) {
   for (const [path, content] of Object.entries(files)) {
     await page.evaluate(
       async ([names, base64]) => {
