@@ -19,6 +19,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'plain',
