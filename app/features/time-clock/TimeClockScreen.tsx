@@ -13,7 +13,6 @@ import { ActionTile, TileRow } from '@/components/Tiles';
 import { listCrew } from '@/database/crew';
 import type { Db } from '@/database/schema';
 import { listOpenEntries } from '@/database/timeEntries';
-import { toggled } from '@/domain/collections';
 import { isInside } from '@/domain/fences';
 import { useActiveJob } from '@/hooks/useActiveJob';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -24,10 +23,10 @@ import { OverdueNotice } from './components/OverdueNotice';
 import { PersonCard } from './components/PersonCard';
 import { PunchPanel } from './components/PunchPanel';
 import { SiteCard } from './components/SiteCard';
+import { untickAll } from './ticks';
 import type { RosterPerson } from './types';
 import { useCrewModeSwitch } from './useCrewModeSwitch';
 
-const NOBODY: ReadonlySet<string> = new Set();
 const Gap = () => <View className="h-2" />;
 
 async function loadRoster(db: Db): Promise<RosterPerson[]> {
@@ -45,19 +44,14 @@ export function TimeClockScreen() {
   const crewMode = useCrewModeSwitch();
   const { live, active, pickJob } = useActiveJob();
   const roster = useLiveQuery(['crewMember', 'timeEntry', 'break', 'job'], loadRoster);
-  const [tickedIds, setTickedIds] = useState(NOBODY);
   const [pickingJob, setPickingJob] = useState(false);
   const [job, fix] = [active?.job, live.usableFix];
 
-  useFocusEffect(useCallback(() => () => setTickedIds(NOBODY), []));
+  useFocusEffect(useCallback(() => untickAll, []));
 
   const ownerAction = (label: string, screen: 'JobEdit' | 'CrewEdit') =>
     isOwner ? { label, onPress: () => navigation.navigate(screen) } : undefined;
   const addCrew = ownerAction(t('crew.add'), 'CrewEdit');
-  const toggle = useCallback(
-    (id: string) => setTickedIds((ids) => toggled(isOwner || ids.has(id) ? ids : NOBODY, id)),
-    [isOwner],
-  );
 
   const top = (
     <View className="mb-3 gap-3">
@@ -88,20 +82,16 @@ export function TimeClockScreen() {
       ) : (
         <SectionTitle>{t('clock.crewMode.tapYourName')}</SectionTitle>
       )}
-      {isOwner && roster && roster.length > 1 && (
-        <CrewShortcuts roster={roster} jobId={job?.id} tickedIds={tickedIds} onTick={setTickedIds} />
-      )}
+      {isOwner && roster && roster.length > 1 && <CrewShortcuts roster={roster} jobId={job?.id} />}
     </View>
   );
 
-  // Unticking after each punch is also what keeps a double tap from clocking in and then out.
   const buttons = roster && roster.length > 0 && (
     <PunchPanel
-      ticked={roster.filter(({ id }) => tickedIds.has(id))}
+      roster={roster}
       jobId={job?.id}
       isInside={Boolean(job && fix && isInside(job, fix))}
       now={now}
-      onPunched={() => setTickedIds(NOBODY)}
     />
   );
 
@@ -114,7 +104,7 @@ export function TimeClockScreen() {
           icon={isOwner ? 'lock-open-outline' : 'lock-closed'}
           label={t(isOwner ? 'clock.crewMode.title' : 'clock.crewMode.leave')}
           onPress={() => {
-            setTickedIds(NOBODY);
+            untickAll();
             void (isOwner ? crewMode.enter() : crewMode.leave());
           }}
         />
@@ -137,9 +127,7 @@ export function TimeClockScreen() {
               action={ownerAction(t('crew.addFirst'), 'CrewEdit')}
             />
           }
-          renderItem={({ item: person }) => (
-            <PersonCard person={person} now={now} ticked={tickedIds.has(person.id)} onToggle={toggle} />
-          )}
+          renderItem={({ item: person }) => <PersonCard person={person} now={now} />}
         />
       )}
       {pickingJob && (

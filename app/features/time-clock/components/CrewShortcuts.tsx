@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/Chip';
 import { listLastCrewIds } from '@/database/punches';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { tickOnly, useTickedIds } from '../ticks';
 import type { RosterPerson } from '../types';
 
 interface CrewShortcutsProps {
   roster: RosterPerson[];
   jobId: string | undefined;
-  tickedIds: ReadonlySet<string>;
-  onTick(crewIds: Set<string>): void;
 }
 
 /** Ticks a whole crew in one tap: everyone, or this job's own people. */
-export function CrewShortcuts({ roster, jobId, tickedIds, onTick }: CrewShortcutsProps) {
+export function CrewShortcuts({ roster, jobId }: CrewShortcutsProps) {
   const { t } = useTranslation();
+  const tickedIds = useTickedIds();
   const lastCrewIds = useLiveQuery(['timeEntry'], listLastCrewIds, jobId);
   const hereNow = roster.filter(({ open }) => open && open.jobId === jobId);
   const jobCrew = hereNow.length > 0 ? hereNow : roster.filter(({ id }) => lastCrewIds?.includes(id));
@@ -25,7 +25,7 @@ export function CrewShortcuts({ roster, jobId, tickedIds, onTick }: CrewShortcut
         icon={selected ? 'checkbox' : 'square-outline'}
         label={t(`clock.group.${group}`, { size: people.length })}
         selected={selected}
-        onPress={() => onTick(new Set(selected ? [] : people.map(({ id }) => id)))}
+        onPress={() => tickOnly(selected ? [] : people.map(({ id }) => id))}
       />
     );
   }

@@ -8,23 +8,18 @@ import type { NamedEntry } from '@/database/timeEntries';
 import { isOverdue } from '@/domain/punches';
 import { dayOf } from '@/domain/timeZone';
 import { useFormat } from '@/hooks/useFormat';
+import { toggleTick, useTickedIds } from '../ticks';
 import type { RosterPerson } from '../types';
 
 interface PersonCardProps {
   person: RosterPerson;
   now: number;
-  ticked: boolean;
-  onToggle(crewId: string): void;
 }
 
-export const PersonCard = memo(function PersonCard({
-  person: { id, name, open },
-  now,
-  ticked,
-  onToggle,
-}: PersonCardProps) {
+export const PersonCard = memo(function PersonCard({ person: { id, name, open }, now }: PersonCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const ticked = useTickedIds((ids) => ids.has(id));
   const onBreak = open?.status === 'onBreak';
   const state = open && isOverdue(open, now) ? 'stillIn' : onBreak ? 'onBreak' : 'working';
 
@@ -45,7 +40,7 @@ export const PersonCard = memo(function PersonCard({
         label={name}
         detail={open ? statusOf(open) : t('clock.off')}
         value={ticked}
-        onChange={() => onToggle(id)}
+        onChange={() => toggleTick(id)}
       >
         {open && <Pill tone={state === 'working' ? 'go' : 'wait'} label={t(`clock.${state}`)} />}
       </CheckRow>
