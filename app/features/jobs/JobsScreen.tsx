@@ -35,12 +35,13 @@ export function JobsScreen() {
   const navigation = useNavigation();
   const { timeZone, name: companyName } = useCompany();
   const dayName = useDayName();
-  const jobIdHere = useJobIdHere();
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(FIRST_PAGE);
   const jobs = useLastLoaded(
     useLiveQuery(['job', 'photo', 'timeEntry', 'dailyNote'], listJobsByActivity, search ? null : limit),
   );
+  // Queries run in turn, and this one reads every job, so it follows the first page.
+  const jobIdHere = useJobIdHere();
   const addJob = () => navigation.navigate('JobEdit');
 
   const tools = (
