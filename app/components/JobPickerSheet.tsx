@@ -17,8 +17,16 @@ import { Text } from './Text';
 const SEARCH_FROM = 7;
 const MOST_SHOWN = 20;
 
-async function listChoices(db: Db, includeArchived: boolean): Promise<Job[]> {
-  return [...(await listJobs(db, 'active')), ...(includeArchived ? await listJobs(db, 'archived') : [])];
+async function listChoices(db: Db, includeArchived: boolean, from?: Position | null): Promise<Job[]> {
+  const jobs = [
+    ...(await listJobs(db, 'active')),
+    ...(includeArchived ? await listJobs(db, 'archived') : []),
+  ];
+  if (!from) return jobs;
+  return jobs
+    .map((job) => ({ job, meters: distanceM(job, from) }))
+    .sort((a, b) => a.meters - b.meters)
+    .map(({ job }) => job);
 }
 
 interface JobPickerSheetProps {
@@ -44,11 +52,10 @@ export function JobPickerSheet({
   const [search, setSearch] = useState('');
   // Held from opening, so that rows do not swap places under a thumb as the fix drifts.
   const [from] = useState(near);
-  const jobs = useLiveQuery(['job'], listChoices, includeArchived);
+  const jobs = useLiveQuery(['job'], listChoices, includeArchived, from);
   if (!jobs) return null;
 
   const found = jobs.filter((job) => matchesSearch(search, job.name, job.clientName, job.address));
-  if (from) found.sort((a, b) => distanceM(a, from) - distanceM(b, from));
 
   return (
     <Sheet title={title ?? t('jobs.choose')} onClose={onClose}>
