@@ -30,9 +30,10 @@ import { useCrewModeSwitch } from './useCrewModeSwitch';
 const Gap = () => <View className="h-2" />;
 
 async function loadRoster(db: Db): Promise<RosterPerson[]> {
-  const [entries, crew] = await Promise.all([listOpenEntries(db), listCrew(db)]);
-  const openEntries = new Map(entries.map((entry) => [entry.crewId, entry]));
-  return crew.filter(({ active }) => active).map(({ id, name }) => ({ id, name, open: openEntries.get(id) }));
+  const openEntries = new Map((await listOpenEntries(db)).map((entry) => [entry.crewId, entry]));
+  return (await listCrew(db))
+    .filter(({ active }) => active)
+    .map(({ id, name }) => ({ id, name, open: openEntries.get(id) }));
 }
 
 export function TimeClockScreen() {
@@ -41,9 +42,8 @@ export function TimeClockScreen() {
   const now = useNow();
   const isOwner = !useCrewMode().on;
   const crewMode = useCrewModeSwitch();
-  // Queries take turns in this order, and a punch should show before every job's fence is read again.
-  const roster = useLiveQuery(['crewMember', 'timeEntry', 'break', 'job'], loadRoster);
   const { live, active, pickJob } = useActiveJob();
+  const roster = useLiveQuery(['crewMember', 'timeEntry', 'break', 'job'], loadRoster);
   const [pickingJob, setPickingJob] = useState(false);
   const [job, fix] = [active?.job, live.usableFix];
 
