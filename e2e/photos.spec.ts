@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { aPicture } from '@test/pictures';
 import { aJob, aPhoto, at, metersNorth, SITE } from '@test/records';
 import { HOUR_MS } from '@/domain/calendar';
+import { untracedShot, waitingPath } from '@/domain/photos/waitingShot';
 import { openApp, readDatabase } from './support/seed';
 import { control, expect, expectAccessible, openTab, shown, standAt, tap, test, type } from './support/test';
 
@@ -62,6 +63,22 @@ test('the shutter does not wait for a fix, and a late one moves the shot', async
   await standAt(page, SITE);
   await expect(shown(page, '1 photo moved to Kitchen')).toBeVisible();
   expect(await readPhotos(page)).toMatchObject([{ jobId: kitchen.id, filedBy: 'fence', ...SITE }]);
+});
+
+test('a picture that was waiting for its row when the app closed is filed at the next start', async ({
+  page,
+}) => {
+  const shot = {
+    ...untracedShot('cut-off', at('2026-06-02 09:00')),
+    jobId: kitchen.id,
+    area: 'Baño, 2/3',
+    ...SITE,
+  };
+  await openApp(page, { job: [kitchen, roof] }, { files: { [waitingPath(shot)]: await aPicture() } });
+  await expect(control(page, /^Kitchen/)).toContainText('1 photo');
+  await tap(page, /^Kitchen/);
+  await expect(cells(page).locator('img')).toHaveJSProperty('naturalWidth', 480);
+  expect(await readPhotos(page)).toMatchObject([shot]);
 });
 
 test('with no jobs yet, Camera makes one here and takes an area and a note', async ({ page }) => {

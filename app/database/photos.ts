@@ -12,6 +12,10 @@ export async function findPhoto(db: Db, id: string): Promise<Photo | null> {
   return photo?.state === 'ready' ? photo : null;
 }
 
+export async function hasPhotoRow(db: Db, id: string): Promise<boolean> {
+  return (await db.selectFrom('photo').select('id').where('id', '=', id).execute()).length > 0;
+}
+
 export async function insertPhoto(db: Db, photo: Photo): Promise<void> {
   await db
     .insertInto('photo')

@@ -30,13 +30,15 @@ export function createCaptureQueue() {
   async function capture(tappedIn: typeof session): Promise<string> {
     // The tap's answer is drawn first.
     await pause();
-    let taking: Promise<{ uri: string }> | undefined;
+    let taking: Promise<{ uri?: string }> | undefined;
     for (let beat = 0; beat < MOST_BEATS && (taking || !tappedIn.isOver); beat++) {
       const waiting = pause(BEAT_MS);
       try {
         taking ??= camera?.takePictureAsync({ ...PICTURE });
         const picture = await Promise.race([taking ?? waiting, waiting]);
-        if (picture) return picture.uri;
+        if (picture?.uri) return picture.uri;
+        // When iOS cannot write the file, it answers without one.
+        if (picture) throw new Error('The picture was not written');
       } catch (error) {
         if (!isNotReady(error)) throw error;
         taking = undefined;

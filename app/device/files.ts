@@ -35,6 +35,7 @@ export const files: Files = {
   write: (path, content) => placeWhole(path, (scratch) => scratch.write(content)),
   copyIn: (sourceUri, path) => placeWhole(path, (scratch) => new File(sourceUri).copy(scratch)),
   moveIn,
+  move: async (fromPath, toPath) => moveIn(fileAt(fromPath).uri, toPath),
   async sizeOf(path) {
     const file = fileAt(path);
     return file.exists ? file.size : null;

@@ -8,6 +8,8 @@ export interface Files {
   copyIn(sourceUri: string, path: string): Promise<void>;
   /** For a file of our own in the cache, such as a shot or a printed PDF. */
   moveIn(sourceUri: string, path: string): Promise<void>;
+  /** On a phone it only renames the file. */
+  move(fromPath: string, toPath: string): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(path: string): Promise<number | null>;
   /** The names in a folder; none when it is missing. */

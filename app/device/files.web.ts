@@ -34,6 +34,10 @@ export const files: Files = {
     await copyIn(sourceUri, path);
     URL.revokeObjectURL(sourceUri);
   },
+  async move(fromPath, toPath) {
+    await write(toPath, await read(fromPath));
+    await remove(fromPath);
+  },
   // A browser's file stays empty until its first write is whole, so an empty one is not there yet.
   sizeOf: async (path) => (await unlessMissing(read(path)))?.size || null,
   list,

@@ -33,6 +33,14 @@ export const useCameraPermissions = createPermissionHook({
   },
 });
 
+/** Where both phones' cameras put a picture. Gives its URI. */
+export function putInCache(picture) {
+  const file = new File(Paths.cache, 'Camera', `${randomUUID()}.jpg`);
+  file.create({ intermediates: true });
+  file.write(new Uint8Array(picture));
+  return file.uri;
+}
+
 let picturesTaken = 0;
 
 export class CameraView extends Component {
@@ -64,9 +72,7 @@ export class CameraView extends Component {
       await lens.whileCapturing();
       const picture = await aPicture({ width: 48, height: 64 + picturesTaken++ });
       if (!lens.running || lens.permission !== 'granted') throw new Error('Image could not be captured');
-      const file = new File(Paths.cache, `${randomUUID()}.jpg`);
-      file.write(new Uint8Array(picture));
-      return { uri: file.uri };
+      return { uri: putInCache(picture) };
     } finally {
       this.isFree = true;
     }

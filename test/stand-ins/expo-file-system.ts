@@ -125,6 +125,21 @@ actual.File.prototype.move = async function (destination, options) {
   this.uri = document.uri;
 };
 
+// Expo's mock counts writes where a phone reads its clock.
+const writtenAt = new Map<string, number>();
+const writeLocally = actual.File.prototype.write;
+
+actual.File.prototype.write = function (...args) {
+  writeLocally.apply(this, args);
+  writtenAt.set(this.uri, Date.now());
+};
+
+Object.defineProperty(actual.File.prototype, 'lastModified', {
+  get() {
+    return writtenAt.get(this.uri) ?? null;
+  },
+});
+
 const withContentUris = (Local, Content) =>
   new Proxy(Local, {
     construct: (_, parts) =>

@@ -3,11 +3,13 @@ import { dayOf } from '../timeZone';
 
 type Origin = Pick<Photo, 'id' | 'jobId' | 'filedBy' | 'source' | 'takenAt' | 'timeZone' | 'createdAt'>;
 
+export const originalPath = (id: string) => `photos/${id}.jpg`;
+
 /** A photo whose file is not in storage yet. */
 export function pendingPhoto(known: Origin & Partial<Photo>): Photo {
   return {
     state: 'pending',
-    filePath: `photos/${known.id}.jpg`,
+    filePath: originalPath(known.id),
     takenOn: dayOf(known.takenAt, known.timeZone),
     timeSource: 'capture',
     lat: null,

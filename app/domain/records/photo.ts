@@ -4,7 +4,8 @@ import type { MarkupShape } from './markup';
 export const PHOTO_CATEGORIES = ['before', 'progress', 'after', 'damage', 'punch', 'other'] as const;
 export type PhotoCategory = (typeof PHOTO_CATEGORIES)[number];
 
-export type FiledBy = 'fence' | 'hand' | 'lastUsed';
+export const FILED_BY = ['fence', 'hand', 'lastUsed'] as const;
+export type FiledBy = (typeof FILED_BY)[number];
 
 export interface Photo {
   id: string;

@@ -2,35 +2,37 @@ import { useEffect } from 'react';
 import { watchTables } from '@/database/changes';
 import { database } from '@/database/connection';
 import { findUnmeasuredPhoto } from '@/database/photoUpkeep';
-import { groupBy } from '@/domain/collections';
-import type { Photo } from '@/domain/records/photo';
-import { i18n } from '@/locales/i18n';
-import { tell } from '@/store/dialogs';
+import { askForSpace, recoverPhotos } from './recoverPhotos';
 import { clearDeletedPhotos } from './services/deletePhotos';
-import { arrivingPhotoIds, finishInterruptedPhotos } from './services/pendingPhotos';
+import { arrivingPhotoIds } from './services/pendingPhotos';
 import { measurePhoto, photoCopy, THUMBNAIL } from './services/photoCopies';
+import { isOutOfSpace } from './services/waitForSpace';
 
 const QUIET_MS = 500;
-
-function tellOfInterrupted(photos: Photo[]) {
-  for (const [source, { length: count }] of groupBy(photos, (photo) => photo.source)) {
-    void tell({
-      tone: 'wait',
-      title: i18n.t('photos.interrupted.title', { count }),
-      message: i18n.t(`photos.interrupted.${source}`),
-    });
-  }
-}
 
 function startUpkeep(): () => void {
   let unreadableIds: string[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = false;
   let stopped = false;
+  let hasAskedForSpace = false;
 
   function waitForQuiet() {
     clearTimeout(timer);
     if (!stopped) timer = setTimeout(work, QUIET_MS);
+  }
+
+  async function recover() {
+    // A picture in the camera's cache may be an arriving shot's.
+    if (arrivingPhotoIds.size > 0) return waitForQuiet();
+    try {
+      await recoverPhotos();
+    } catch (error) {
+      if (!(await isOutOfSpace(error))) throw error;
+      if (!hasAskedForSpace) askForSpace();
+      hasAskedForSpace = true;
+      waitForQuiet();
+    }
   }
 
   async function prepareNextPhoto() {
@@ -47,11 +49,7 @@ function startUpkeep(): () => void {
   async function work() {
     if (working) return waitForQuiet();
     working = true;
-    for (const chore of [
-      () => finishInterruptedPhotos().then(tellOfInterrupted),
-      clearDeletedPhotos,
-      prepareNextPhoto,
-    ]) {
+    for (const chore of [recover, clearDeletedPhotos, prepareNextPhoto]) {
       // A restore or a full disk can fail any chore. The next change to the photos starts them again.
       if (!stopped) await chore().catch(() => {});
     }

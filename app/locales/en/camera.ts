@@ -53,7 +53,10 @@ export const camera = {
     title: 'No space for that photo',
     message: 'Free up some space on this phone, then take it again. The ones already saved are safe.',
   },
-  waitingForSpace_one: '{{count}} photo is waiting to be saved. Free up some space without closing this app.',
+  waitingForSpace_one: '{{count}} photo is waiting. Free up some space, and it will file itself.',
   waitingForSpace_other:
+    '{{count, count}} photos are waiting. Free up some space, and they will file themselves.',
+  waitingInMemory_one: '{{count}} photo is waiting to be saved. Free up some space without closing this app.',
+  waitingInMemory_other:
     '{{count, count}} photos are waiting to be saved. Free up some space without closing this app.',
 };

@@ -56,6 +56,15 @@ export const photos = {
     noLocation: 'No location recorded',
     filedBy: { fence: 'Filed by location', hand: 'Filed by hand', lastUsed: 'Filed to the last-used job' },
   },
+  recovered: {
+    title_one: '{{count}} photo was recovered',
+    title_other: '{{count, count}} photos were recovered',
+    message_one:
+      "Its job isn't known, so it went to {{job}}. It's marked Private, which keeps it out of reports until you change that.",
+    message_other:
+      "Their job isn't known, so they went to {{job}}. They're marked Private, which keeps them out of reports until you change that.",
+    needsSpace: 'Your latest photos are waiting. Free up some space, and they will file themselves.',
+  },
   interrupted: {
     title_one: "{{count}} photo wasn't saved",
     title_other: "{{count, count}} photos weren't saved",

@@ -55,6 +55,8 @@ export const camera: typeof english = {
     title: 'No hay espacio para esa foto',
     message: 'Libera espacio en este teléfono y tómala de nuevo. Las que ya se guardaron están a salvo.',
   },
-  waitingForSpace_one: 'Falta guardar {{count}} foto. Libera espacio sin cerrar esta app.',
-  waitingForSpace_other: 'Falta guardar {{count, count}} fotos. Libera espacio sin cerrar esta app.',
+  waitingForSpace_one: 'Hay {{count}} foto en espera. Libera espacio y se guardará sola.',
+  waitingForSpace_other: 'Hay {{count, count}} fotos en espera. Libera espacio y se guardarán solas.',
+  waitingInMemory_one: 'Falta guardar {{count}} foto. Libera espacio sin cerrar esta app.',
+  waitingInMemory_other: 'Falta guardar {{count, count}} fotos. Libera espacio sin cerrar esta app.',
 };

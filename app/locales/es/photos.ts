@@ -62,6 +62,15 @@ export const photos: typeof english = {
       lastUsed: 'Asignada a la última obra usada',
     },
   },
+  recovered: {
+    title_one: 'Se recuperó {{count}} foto',
+    title_other: 'Se recuperaron {{count, count}} fotos',
+    message_one:
+      'No se sabe de qué obra es, así que quedó en {{job}}. Está marcada como privada, para que no salga en informes hasta que lo cambies.',
+    message_other:
+      'No se sabe de qué obra son, así que quedaron en {{job}}. Están marcadas como privadas, para que no salgan en informes hasta que lo cambies.',
+    needsSpace: 'Tus últimas fotos están en espera. Libera espacio y se guardarán solas.',
+  },
   interrupted: {
     title_one: 'No se guardó {{count}} foto',
     title_other: 'No se guardaron {{count, count}} fotos',

@@ -2,10 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
+import { cameraCache } from '@/device/cameraCache';
+import { useShotsWaitingForSpace } from '@/features/photos/services/waitForSpace';
 import { tell } from '@/store/dialogs';
-import { useShotsWaitingForSpace } from '../services/saveShot';
 
-/** Shows while shots wait for space. It follows a user who leaves Camera, as closing the app would lose them. */
+/** Shows while shots wait for space. It follows a user who leaves Camera, as the shots are in no job until then. */
 export function SpaceNotice() {
   const { t } = useTranslation();
   const count = useShotsWaitingForSpace();
@@ -13,7 +14,7 @@ export function SpaceNotice() {
   const words = {
     tone: 'stop',
     title: t('common.failure.fullTitle'),
-    message: t('camera.waitingForSpace', { count }),
+    message: t(cameraCache ? 'camera.waitingForSpace' : 'camera.waitingInMemory', { count }),
   } as const;
   const warn = useEffectEvent(() => tell(words));
 

@@ -1,9 +1,11 @@
 import { inTransaction } from '@/database/connection';
 import { updatePhotos, updatePhotosNotFiledByHand } from '@/database/photos';
+import type { Db } from '@/database/schema';
 import type { Position } from '@/domain/fences';
 import { withLateFix, type Shot } from '@/domain/photos/filing';
 import type { JobSite } from '@/domain/records/job';
 import { movePhotos } from '@/features/photos/services/editPhotos';
+import { whenThereIsSpace } from '@/features/photos/services/waitForSpace';
 import { rememberLastUsed } from '@/store/jobChoice';
 import { changeShots, shotsAwaitingFix } from '../visit';
 import { changeUnwrittenRows } from './saveShot';
@@ -26,14 +28,17 @@ export async function applyLateFix(fix: Position, jobs: readonly JobSite[]): Pro
   changeShots(refiled.map(({ shot }) => shot));
   for (const { shot, filing } of refiled) changeUnwrittenRows([shot.id], { ...shot.position, ...filing });
 
-  const moved: Shot[] = [];
-  await inTransaction(async (db) => {
+  async function write(db: Db) {
+    const moved: Shot[] = [];
     for (const { shot, moves, filing } of refiled) {
       await updatePhotos(db, [shot.id], { ...shot.position });
       // The user may have moved it in Photo Detail by now.
       if ((await updatePhotosNotFiledByHand(db, [shot.id], filing)) > 0 && moves) moved.push(shot);
     }
-  });
+    return moved;
+  }
+  const ids = refiled.map(({ shot }) => shot.id);
+  const moved = await whenThereIsSpace(ids, () => inTransaction(write));
 
   const job = jobs.find(({ id }) => id === moved[0]?.jobId);
   if (job) rememberLastUsed(job.id);

@@ -1,22 +1,14 @@
-import { create } from 'zustand';
 import { database } from '@/database/connection';
 import { insertPhoto, type PhotoChanges } from '@/database/photos';
 import { files } from '@/device/files';
-import { isStorageFull } from '@/device/storageFull';
-import { pause } from '@/domain/pause';
+import { waitingPath } from '@/domain/photos/waitingShot';
 import type { Photo } from '@/domain/records/photo';
 import { accept, refuse, type Result } from '@/domain/result';
 import { deletePhotos } from '@/features/photos/services/deletePhotos';
-import { arrivingPhotoIds, markArrived } from '@/features/photos/services/pendingPhotos';
-import { isStored } from '@/features/photos/services/photoCopies';
+import { arrivingPhotoIds, givenUpPhotoIds, markArrived } from '@/features/photos/services/pendingPhotos';
+import { isOutOfSpace, whenThereIsSpace } from '@/features/photos/services/waitForSpace';
 
 export type ShotRefusal = { kind: 'noSpace' } | { kind: 'failed' };
-
-const ROOM_FOR_A_SHOT_BYTES = 20_000_000;
-const RETRY_MS = 1000;
-
-/** How many shots were taken but found the disk full. They keep trying. */
-export const useShotsWaitingForSpace = create(() => 0);
 
 const unwrittenRows = new Map<string, Photo>();
 
@@ -25,32 +17,13 @@ export function changeUnwrittenRows(ids: readonly string[], changes: PhotoChange
   for (const id of ids) Object.assign(unwrittenRows.get(id) ?? {}, changes);
 }
 
-// The camera words a full disk like any other failure.
-const isOutOfSpace = async (error: unknown) =>
-  isStorageFull(error) || (await files.freeBytes()) < ROOM_FOR_A_SHOT_BYTES;
-
-async function whenThereIsSpace(write: () => Promise<void>): Promise<void> {
-  const fits = () =>
-    write().then(
-      () => true,
-      async (error) => ((await isOutOfSpace(error)) ? false : Promise.reject(error)),
-    );
-  if (await fits()) return;
-  useShotsWaitingForSpace.setState((count) => count + 1);
-  try {
-    do await pause(RETRY_MS);
-    while (!(await fits()));
-  } finally {
-    useShotsWaitingForSpace.setState((count) => count - 1);
-  }
-}
-
 /** Writes the pending row while the camera works, then moves the picture into storage and makes the row ready. */
 export async function saveShot(
   photo: Photo,
   pictureUri: Promise<string>,
 ): Promise<Result<null, ShotRefusal>> {
   const { id, filePath } = photo;
+  let storedAt: string | undefined;
   arrivingPhotoIds.add(id);
   unwrittenRows.set(id, { ...photo });
 
@@ -60,18 +33,30 @@ export async function saveShot(
     unwrittenRows.delete(id);
   }
 
+  async function storePicture(uri: string) {
+    const row = unwrittenRows.get(id);
+    const path = row ? waitingPath(row) : filePath;
+    if (path !== storedAt) await (storedAt ? files.move(storedAt, path) : files.moveIn(uri, path));
+    storedAt = path;
+  }
+
   const firstTry = writeRow().catch(() => {});
   try {
-    const uri = await pictureUri.finally(() => firstTry);
-    await whenThereIsSpace(async () => {
+    const uri = await pictureUri;
+    await whenThereIsSpace([id], async () => {
+      // The picture never waits for its row, since a phone that is short of space empties its caches.
+      await storePicture(uri).catch(() => {});
+      await firstTry;
       await writeRow();
-      if (!(await isStored(filePath))) await files.moveIn(uri, filePath);
+      await storePicture(uri);
       await markArrived(photo);
     });
     return accept(null);
   } catch (error) {
-    // With its picture in storage the shot is safe, and upkeep makes it ready.
-    if (await isStored(filePath)) return accept(null);
+    // With its picture in storage the shot is safe, and upkeep files it.
+    if (storedAt) return accept(null);
+    await firstTry;
+    givenUpPhotoIds.add(id);
     await deletePhotos([id]).catch(() => {});
     return refuse({ kind: (await isOutOfSpace(error)) ? 'noSpace' : 'failed' });
   } finally {

@@ -10,7 +10,7 @@ import { pendingPhoto } from '@/domain/photos/newPhoto';
 import type { Photo } from '@/domain/records/photo';
 import { accept, refuse, type Result } from '@/domain/result';
 import { deletePhotos } from './deletePhotos';
-import { arrivingPhotoIds, markArrived } from './pendingPhotos';
+import { arrivingPhotoIds, givenUpPhotoIds, markArrived } from './pendingPhotos';
 import { copyPath, THUMBNAIL } from './photoCopies';
 import { isTooLarge } from './pictureLimits';
 
@@ -84,6 +84,7 @@ export async function importPhoto({
     await picture.value(photo);
     await markArrived(photo);
   } catch (error) {
+    givenUpPhotoIds.add(photo.id);
     await deletePhotos([photo.id]);
     throw error;
   } finally {
