@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/theme/tones';
 import type { IconName } from '@/types/controls';
@@ -50,18 +50,25 @@ interface RowContentProps {
   children?: ReactNode;
 }
 
+// Ticking a whole crew redraws each row, and its words stay the same.
+const RowWords = memo(function RowWords({ label, detail }: Pick<RowContentProps, 'label' | 'detail'>) {
+  return (
+    <View className="flex-1">
+      <Text>{label}</Text>
+      {detail ? (
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+});
+
 function RowContent({ label, detail, icon, tone, children }: RowContentProps) {
   return (
     <>
       {icon && <IconDisc name={icon} tone={tone} />}
-      <View className="flex-1">
-        <Text>{label}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} detail={detail} />
       {children}
     </>
   );
