@@ -1,7 +1,13 @@
 import type { TableName } from './schema';
 
-/** A delete can cascade, and a restore replaces all tables, so both count as `everything`. */
+/** A restore replaces all tables, so it counts as `everything`. */
 export type Changed = TableName | 'everything';
+
+/** A delete can cascade anywhere. Those that Undo makes are spelled out, to keep it from rereading every job. */
+export const REACH_OF_DELETES: Partial<Record<TableName, TableName[]>> = {
+  break: ['break'],
+  timeEntry: ['timeEntry', 'break', 'correction'],
+};
 
 const watchers = new Set<(changed: ReadonlySet<Changed>) => void>();
 

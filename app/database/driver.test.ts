@@ -2,7 +2,7 @@ import { aCrewMember, aJob, anEntry, aNote } from '@test/records';
 import { seed } from '@test/seed';
 import { sql } from 'kysely';
 import { isStorageFull } from '@/device/storageFull';
-import { watchTables } from './changes';
+import { REACH_OF_DELETES, watchTables } from './changes';
 import { database, inTransaction } from './connection';
 import { insertJob, listJobs } from './jobs';
 
@@ -29,6 +29,33 @@ test('watchers hear once, of their own tables only', async () => {
   stops.forEach((stop) => stop());
   expect([onJob.mock.calls.length, onPhoto.mock.calls.length]).toEqual([1, 0]);
 });
+
+test.each([
+  ['timeEntry', 0],
+  ['job', 1],
+])(
+  'a delete from %s is heard by watchers of breaks, and %d times by those of photos',
+  async (table, times) => {
+    const [onBreak, onPhoto] = [jest.fn(), jest.fn()];
+    const stops = [watchTables(['break'], onBreak), watchTables(['photo'], onPhoto)];
+    await database().deleteFrom(table).execute();
+    stops.forEach((stop) => stop());
+    expect([onBreak.mock.calls.length, onPhoto.mock.calls.length]).toEqual([1, times]);
+  },
+);
+
+test.each(Object.entries(REACH_OF_DELETES))(
+  'the schema takes a delete from %s no further than is listed',
+  async (table, reach) => {
+    const { rows } = await sql`
+    SELECT name FROM sqlite_master, pragma_foreign_key_list(name) WHERE "table" IN (${sql.join(reach)})
+    UNION SELECT name FROM sqlite_master
+    WHERE type = 'trigger' AND sql LIKE '%DELETE ON%' AND tbl_name IN (${sql.join(reach)})`.execute(
+      database(),
+    );
+    expect([table, ...rows.map(({ name }) => name)].sort()).toEqual([...reach].sort());
+  },
+);
 
 test('a full disk is reported as one, and loses nothing', async () => {
   const job = aJob();

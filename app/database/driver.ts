@@ -8,9 +8,10 @@ import {
   type CompiledQuery,
   type DatabaseConnection,
   type Driver,
+  type OperationNode,
 } from 'kysely';
 import { createLock } from '@/domain/lock';
-import { announceChanges, type Changed } from './changes';
+import { announceChanges, REACH_OF_DELETES, type Changed } from './changes';
 import { COLUMN_KINDS, type Db, type TableName, type Tables } from './schema';
 
 /** The part of expo-sqlite's database that queries need. */
@@ -25,11 +26,17 @@ export async function rollBack(connection: Connection): Promise<void> {
   if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
 }
 
-function changedBy({ query }: CompiledQuery): Changed | undefined {
-  if (query.kind === 'DeleteQueryNode') return 'everything';
-  const table =
-    query.kind === 'InsertQueryNode' ? query.into : query.kind === 'UpdateQueryNode' && query.table;
-  return table && TableNode.is(table) ? (table.table.identifier.name as TableName) : undefined;
+const tableOf = (node?: OperationNode) =>
+  node && TableNode.is(node) ? (node.table.identifier.name as TableName) : undefined;
+
+function changedBy({ query }: CompiledQuery): Changed[] {
+  if (query.kind === 'DeleteQueryNode') {
+    const table = tableOf(query.from.froms[0]);
+    return (table && REACH_OF_DELETES[table]) ?? ['everything'];
+  }
+  if (query.kind !== 'InsertQueryNode' && query.kind !== 'UpdateQueryNode') return [];
+  const table = tableOf(query.kind === 'InsertQueryNode' ? query.into : query.table);
+  return table ? [table] : [];
 }
 
 function decodeColumns(rows: Record<string, unknown>[]): void {
@@ -51,8 +58,7 @@ function createDriver(connection: Connection): Driver {
     async executeQuery<Row>(query: CompiledQuery) {
       const parameters = query.parameters as SQLiteBindValue[];
       const rows = await connection.getAllAsync<Record<string, unknown>>(query.sql, parameters);
-      const table = changedBy(query);
-      if (table) changed.add(table);
+      for (const table of changedBy(query)) changed.add(table);
       decodeColumns(rows);
       return { rows: rows as Row[] };
     },
