@@ -102,6 +102,14 @@ test('a pick beats the fence until the user leaves Camera', async () => {
   ]);
 });
 
+test('Switch lists the nearest job first, ahead of the one worked on last', async () => {
+  await openCamera();
+  await screen.findByText("You're inside its fence");
+  await tap('Switch job');
+  const choices = await screen.findAllByRole('radio', { name: /^(Kitchen|Roof)/ });
+  expect(choices).toEqual(['Kitchen', 'Roof'].map((name) => screen.getByRole('radio', { name })));
+});
+
 test('outside every fence, a new job needs only a name and takes the shots just made', async () => {
   gps.position = metersNorth(400);
   await openCamera({ job: [kitchen] });
