@@ -16,7 +16,7 @@ export const FIX = { ...SITE, accuracyM: 5 };
 export const FOREVER = new Promise(() => {});
 export const MEASURED = { state: 'ready', width: 640, sha256: expect.stringMatching(/^[\da-f]{64}$/) };
 
-export const cachedPicture = async (look?) => putInCache(await aPicture(look));
+export const cachedPicture = async () => putInCache(await aPicture());
 
 export const shoot = (picture = cachedPicture(), fix = null) =>
   takeShot(

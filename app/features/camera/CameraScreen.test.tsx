@@ -4,6 +4,7 @@ import { gps, isWatching, standAt } from 'expo-location';
 import { launchApp, openTab, tap, type } from '@test/app';
 import { aJob, aPhoto, at, metersNorth, SITE } from '@test/records';
 import { seed, setClock } from '@test/seed';
+import { listPhotos } from '@test/shots';
 import { database } from '@/database/connection';
 import { files } from '@/device/files';
 import { useCrewMode } from '@/store/crewMode';
@@ -12,7 +13,6 @@ const NOW = at('2027-01-05 09:00');
 const kitchen = aJob();
 const roof = aJob({ name: 'Roof', ...metersNorth(5000), lastActivityAt: NOW - 1 });
 
-const listPhotos = () => database().selectFrom('photo').selectAll().orderBy('rowid').execute();
 const expectPhotos = (photos) => waitFor(async () => expect(await listPhotos()).toMatchObject(photos));
 const getFix = (position) => act(async () => standAt(position));
 

@@ -33,12 +33,13 @@ beforeEach(() => seed({ job: [kitchen, roof] }));
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  ['before the tap', async () => [await fillDisk(), shoot()]],
-  ['with the picture', async () => [null, shoot(cachedPicture().finally(fillDisk))]],
+  ['before the tap', true],
+  ['with the picture', false],
 ])(
   'when the disk fills %s, a shot waits, keeps its late fix, and is saved once there is space',
-  async (_when, start) => {
-    const [, saving] = await start();
+  async (_when, isFullAtTap) => {
+    if (isFullAtTap) await fillDisk();
+    const saving = shoot(isFullAtTap ? cachedPicture() : cachedPicture().finally(fillDisk));
     await eventually(() => expect(useShotsWaitingForSpace.getState()).toBe(1));
     const refiling = applyLateFix(FIX, [kitchen, roof]);
 
