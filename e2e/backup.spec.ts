@@ -59,7 +59,8 @@ test('check 1: a new profile lists the backup, and Restore brings back every row
   await tap(page, /^Restore /);
 
   await expect(shown(page, records.job[0].name)).toBeVisible();
-  expect(hashesOf(await readFolder(page, 'files'))).toMatchObject(hashesOf(Object.entries(files)));
+  const restored = await readFolder(page, 'files', ['photos', 'logos']);
+  expect(hashesOf(restored)).toEqual(hashesOf(Object.entries(files)));
   expect(await everyRow(await readDatabase(page))).toEqual({ ...rows, entitlement: [] });
 });
 
@@ -154,7 +155,5 @@ test("the demo's backup restores, with its reports in History", async ({ page })
   await tap(page, /^Restore /);
   await openTab(page, 'Reports');
   await expect(shown(page, /^Exported /).first()).toBeVisible();
-  expect(
-    [...(await readFolder(page, 'files')).keys()].filter((path) => path.startsWith('reports/')),
-  ).toHaveLength(5);
+  expect((await readFolder(page, 'files', ['reports'])).size).toBe(5);
 });

@@ -23,6 +23,7 @@ test('the company, logo, theme and language are kept', async ({ page }) => {
   await tap(page, 'Dark', 'radio');
   await tap(page, /^Language/);
   await tap(page, 'Español', 'radio');
+  await expect(control(page, 'Ajustes', 'heading')).toBeVisible();
 
   await page.reload();
   await expect(control(page, 'Ajustes', 'heading')).toHaveCSS('color', 'rgb(255, 255, 255)');
