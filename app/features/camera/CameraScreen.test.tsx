@@ -7,6 +7,7 @@ import { seed, setClock } from '@test/seed';
 import { listPhotos } from '@test/shots';
 import { database } from '@/database/connection';
 import { files } from '@/device/files';
+import { system } from '@/device/system';
 import { useCrewMode } from '@/store/crewMode';
 
 const NOW = at('2027-01-05 09:00');
@@ -28,6 +29,14 @@ async function shoot(saved = '1 photo saved') {
   await screen.findByText(saved);
 }
 
+/** The camera answers no tap until the function returned is called. */
+function stallCamera() {
+  let resume;
+  const stall = new Promise((resolve) => (resume = resolve));
+  lens.whileCapturing = () => stall;
+  return () => act(async () => resume());
+}
+
 test('check 4: a photo taken inside the Kitchen fence appears under Kitchen with its coordinates', async () => {
   gps.position = { lat: 35.1236, lng: -97.5433, accuracyM: 8 };
   await openCamera();
@@ -44,18 +53,49 @@ test('check 4: a photo taken inside the Kitchen fence appears under Kitchen with
 
 test('twenty quick taps are twenty photos, also when the user leaves at once', async () => {
   await openCamera();
-  let finishFirst;
-  const firstCapture = new Promise((resolve) => (finishFirst = resolve));
-  lens.whileCapturing = () => firstCapture;
+  const resumeCamera = stallCamera();
   const shutter = await screen.findByRole('button', { name: 'Take photo' });
   await act(async () => Array.from({ length: 20 }, () => fireEvent.press(shutter)));
   await openTab('Jobs');
-  await act(async () => finishFirst());
+  await resumeCamera();
 
   await expectPhotos(Array(20).fill({ jobId: kitchen.id, state: 'ready', ...SITE, accuracyM: 5 }));
   const pictures = await Promise.all((await listPhotos()).map(({ filePath }) => files.readBase64(filePath)));
   expect(new Set(pictures).size).toBe(20);
   await screen.findByRole('tab', { name: 'Jobs', selected: true });
+});
+
+test('the back button leaves Camera only once the shot is taken', async () => {
+  await openCamera();
+  const resumeCamera = stallCamera();
+  const intercept = jest.spyOn(system, 'interceptBack');
+  await tap('Take photo');
+  const [pressBack] = intercept.mock.lastCall;
+  intercept.mockRestore();
+  await act(async () => pressBack());
+  expect(screen.getByRole('tab', { name: 'Camera' })).toBeSelected();
+
+  await resumeCamera();
+  await screen.findByRole('tab', { name: 'Jobs', selected: true });
+  await expectPhotos([{ state: 'ready' }]);
+  expect(lens.running).toBeNull();
+});
+
+test("a tap turns off the last photo's buttons until it is saved, and does not redraw the tags", async () => {
+  await openCamera();
+  await shoot();
+  const lastPhotoButtons = (disabled) =>
+    screen.findAllByRole('button', { name: /the last photo$/, disabled });
+  await lastPhotoButtons(false);
+  const drawnTag = screen.getByLabelText('Area').props;
+
+  const resumeCamera = stallCamera();
+  fireEvent.press(screen.getByLabelText('Take photo'));
+  expect(screen.getByText(/^Saving photo 2/)).toBeTruthy();
+  expect(screen.getByLabelText('Area').props === drawnTag).toBe(true);
+  expect(await lastPhotoButtons(true)).toHaveLength(2);
+  await resumeCamera();
+  expect(await lastPhotoButtons(false)).toHaveLength(2);
 });
 
 test('a fix moves the shots of the last 10 seconds, and one tap moves earlier ones without coordinates', async () => {

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { createCaptureQueue } from '@/device/camera';
 import { system } from '@/device/system';
 import { holdScreen, whenFreeToLeave } from '@/store/screenHold';
@@ -7,24 +8,33 @@ import { holdScreen, whenFreeToLeave } from '@/store/screenHold';
 /** The camera's queue of taps. Leaving the screen waits for the last of them. */
 export function useCaptures() {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [queue] = useState(createCaptureQueue);
-  const [queued, setQueued] = useState(0);
-  const busy = queued > 0;
+  // As React state, this would redraw every control ahead of each tap's answer.
+  const [queued] = useState(() => createStore(() => 0));
+  const needsCamera = useStore(queued, (count) => isFocused || count > 0);
 
   useEffect(() => {
-    if (!busy) return;
-    const releaseScreen = holdScreen();
-    const releaseBack = system.interceptBack(() => whenFreeToLeave(navigation.goBack));
+    const holds: (() => void)[] = [];
+    const releaseAll = () => holds.splice(0).forEach((release) => release());
+    const stopWatching = queued.subscribe((count) => {
+      if (count === 0) releaseAll();
+      else if (holds.length === 0)
+        holds.push(
+          system.interceptBack(() => whenFreeToLeave(navigation.goBack)),
+          holdScreen(),
+        );
+    });
     return () => {
-      releaseBack();
-      releaseScreen();
+      stopWatching();
+      releaseAll();
     };
-  }, [busy, navigation]);
+  }, [queued, navigation]);
 
   function take(): Promise<string> {
-    setQueued((count) => count + 1);
-    return queue.take().finally(() => setQueued((count) => count - 1));
+    queued.setState((count) => count + 1);
+    return queue.take().finally(() => queued.setState((count) => count - 1));
   }
 
-  return { attach: queue.attach, take, busy };
+  return { attach: queue.attach, take, needsCamera };
 }

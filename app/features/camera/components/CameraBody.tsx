@@ -70,7 +70,7 @@ export function CameraBody({ access: { state, request, recheck }, moment }: Came
   return (
     <>
       <View className="flex-1">
-        {(isFocused || captures.busy) && <Viewfinder onReady={captures.attach} onFail={fail} />}
+        {captures.needsCamera && <Viewfinder onReady={captures.attach} onFail={fail} />}
       </View>
       <TagChips jobId={jobId} tags={tags} />
       <ShutterRow onShoot={() => shoot().catch(showFailure)} />
