@@ -59,7 +59,10 @@ test('check 1: a new profile lists the backup, and Restore brings back every row
   await tap(page, /^Restore /);
 
   await expect(shown(page, records.job[0].name)).toBeVisible();
-  const restored = await readFolder(page, 'files', ['photos', 'logos']);
+  const restored: FolderFiles = new Map();
+  for (const folder of ['photos', 'logos'])
+    for (const [name, bytes] of await readFolder(page, `files/${folder}`))
+      restored.set(`${folder}/${name}`, bytes);
   expect(hashesOf(restored)).toEqual(hashesOf(Object.entries(files)));
   expect(await everyRow(await readDatabase(page))).toEqual({ ...rows, entitlement: [] });
 });
@@ -155,5 +158,5 @@ test("the demo's backup restores, with its reports in History", async ({ page })
   await tap(page, /^Restore /);
   await openTab(page, 'Reports');
   await expect(shown(page, /^Exported /).first()).toBeVisible();
-  expect((await readFolder(page, 'files', ['reports'])).size).toBe(5);
+  expect((await readFolder(page, 'files/reports')).size).toBe(5);
 });

@@ -109,10 +109,10 @@ test('a tap leaves a dot, and text lands where it was tapped', async ({ page }) 
   await type(page, 'Text on the photo', '<b>Peña');
   await expectAccessible(page);
   await page.keyboard.press('Enter');
-  await expect(async () => {
-    const label = await page.getByText('<b>Peña').boundingBox();
-    expect(label.x + label.width / 2 - picture.x).toBeCloseTo(200, -1);
-    expect(label.y + label.height / 2 - picture.y).toBeCloseTo(150, -1);
-  }).toPass({ timeout: 15_000 });
+  const middleOfText = async () => {
+    const { x, y, width, height } = await page.getByText('<b>Peña').boundingBox();
+    return { x: x + width / 2 - picture.x, y: y + height / 2 - picture.y };
+  };
+  await expect.poll(middleOfText).toEqual({ x: expect.closeTo(200, -1), y: expect.closeTo(150, -1) });
   await expectAccessible(page);
 });

@@ -32,32 +32,25 @@ export async function fillPickedFolder(page: Page, files: FolderFiles): Promise<
   }
 }
 
-/**
- * The files in the picked folder, or in another at the top of the page's private storage. A folder that
- * the app removes meanwhile fails the read, so `only` can name the subfolders to enter.
- */
-export async function readFolder(page: Page, top = NAME, only?: string[]): Promise<FolderFiles> {
-  const files = await page.evaluate(
-    async ({ top, only }) => {
-      const found: [string, string][] = [];
-      const queue = [
-        { path: '', folder: await (await navigator.storage.getDirectory()).getDirectoryHandle(top) },
-      ];
-      for (const { path, folder } of queue) {
-        for await (const entry of folder.values()) {
-          if (path === '' && only && !only.includes(entry.name)) continue;
-          if (entry instanceof FileSystemDirectoryHandle)
-            queue.push({ path: `${path}${entry.name}/`, folder: entry });
-          if (!(entry instanceof FileSystemFileHandle)) continue;
-          const reader = new FileReader();
-          reader.readAsDataURL(await entry.getFile());
-          await new Promise((resolve) => reader.addEventListener('load', resolve));
-          found.push([path + entry.name, String(reader.result).replace(/^[^,]*,/, '')]);
-        }
+/** Everything in the picked folder, or in another in the page's private storage that the app is not changing. */
+export async function readFolder(page: Page, folderPath = NAME): Promise<FolderFiles> {
+  const files = await page.evaluate(async (names) => {
+    let top = await navigator.storage.getDirectory();
+    for (const name of names) top = await top.getDirectoryHandle(name);
+    const found: [string, string][] = [];
+    const queue = [{ path: '', folder: top }];
+    for (const { path, folder } of queue) {
+      for await (const entry of folder.values()) {
+        if (entry instanceof FileSystemDirectoryHandle)
+          queue.push({ path: `${path}${entry.name}/`, folder: entry });
+        if (!(entry instanceof FileSystemFileHandle)) continue;
+        const reader = new FileReader();
+        reader.readAsDataURL(await entry.getFile());
+        await new Promise((resolve) => reader.addEventListener('load', resolve));
+        found.push([path + entry.name, String(reader.result).replace(/^[^,]*,/, '')]);
       }
-      return found;
-    },
-    { top, only },
-  );
+    }
+    return found;
+  }, folderPath.split('/'));
   return new Map(files.map(([path, base64]) => [path, Buffer.from(base64, 'base64')]));
 }

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { lens } from 'expo-camera';
 import { gps, isWatching, standAt } from 'expo-location';
 import { launchApp, openTab, tap, type } from '@test/app';
 import { aJob, aPhoto, at, metersNorth, SITE } from '@test/records';
 import { seed, setClock } from '@test/seed';
-import { listPhotos } from '@test/shots';
+import { expectPhotos, listPhotos } from '@test/shots';
 import { database } from '@/database/connection';
 import { files } from '@/device/files';
 import { system } from '@/device/system';
@@ -14,7 +14,6 @@ const NOW = at('2027-01-05 09:00');
 const kitchen = aJob();
 const roof = aJob({ name: 'Roof', ...metersNorth(5000), lastActivityAt: NOW - 1 });
 
-const expectPhotos = (photos) => waitFor(async () => expect(await listPhotos()).toMatchObject(photos));
 const getFix = (position) => act(async () => standAt(position));
 
 async function openCamera(records = { job: [kitchen, roof] }) {

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { createCaptureQueue } from '@/device/camera';
@@ -6,9 +6,8 @@ import { system } from '@/device/system';
 import { holdScreen, whenFreeToLeave } from '@/store/screenHold';
 
 /** The camera's queue of taps. Leaving the screen waits for the last of them. */
-export function useCaptures() {
+export function useCaptures(isFocused: boolean) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [queue] = useState(createCaptureQueue);
   // As React state, this would redraw every control ahead of each tap's answer.
   const [queued] = useState(() => createStore(() => 0));

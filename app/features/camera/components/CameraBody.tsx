@@ -25,7 +25,7 @@ export function CameraBody({ access: { state, request, recheck }, moment }: Came
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const isFocused = useIsFocused();
-  const captures = useCaptures();
+  const captures = useCaptures(isFocused);
   const jobId = moment.banner.job.id;
   const tags = useShotTags(jobId);
   const [isBroken, setIsBroken] = useState(false);
